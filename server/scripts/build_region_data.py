@@ -26,6 +26,7 @@ from tilik.geo.archive import (
 )
 
 KM_PER_DEGREE = 111.2
+MAX_ISLAND_DISTANCE_KM = 200
 TIME_ZONE_BY_UTC_OFFSET = {"7": "Asia/Jakarta", "8": "Asia/Makassar", "9": "Asia/Jayapura"}
 NEIGHBOUR_COUNTRY_CODES = {"BRN", "MYS", "PNG", "SGP", "TLS"}
 COAST_TOLERANCE_DEGREES = 0.0004
@@ -63,7 +64,7 @@ def parse_point(row: dict[str, str]) -> shapely.Point | None:
 def discard_misplaced_points(villages: list[VillageRow]) -> None:
     """Clear each point that is far from its district and among another regency's villages.
 
-    Distance alone is not enough: a remote island is far from its district and correct.
+    Distance alone is not enough: an island can be MAX_ISLAND_DISTANCE_KM from its district.
     """
     located = [(village, village.point) for village in villages if village.point]
     tree = shapely.STRtree([point for _, point in located])
@@ -77,10 +78,14 @@ def discard_misplaced_points(villages: list[VillageRow]) -> None:
         )
         spread = statistics.median(centre.distance(point) for _, point in members)
         for village, point in members:
-            if centre.distance(point) <= max(15 / KM_PER_DEGREE, 8 * spread):
+            distance = centre.distance(point)
+            if distance <= max(15 / KM_PER_DEGREE, 8 * spread):
                 continue
             nearby = tree.query(point, predicate="dwithin", distance=10 / KM_PER_DEGREE)
-            if any(located[index][0].regency_id != village.regency_id for index in nearby):
+            is_in_other_regency = any(
+                located[index][0].regency_id != village.regency_id for index in nearby
+            )
+            if is_in_other_regency or distance > MAX_ISLAND_DISTANCE_KM / KM_PER_DEGREE:
                 village.point = None
 
 

@@ -49,7 +49,8 @@ def rank_match(query: str, village: str, district: str) -> Rank | None:
             return (match_type, edit_count)
     # A street address that names the village: "Jl. Pemuda 148, Sekayu". Longer names first.
     if len(village) >= MIN_SUBSTRING_LENGTH and village in query:
-        return (7, -len(full_name if district in query else village))
+        names_district = district in query.replace(village, "", 1)
+        return (7, -len(full_name if names_district else village))
     return None
 
 
