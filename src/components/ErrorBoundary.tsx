@@ -1,0 +1,38 @@
+import { Component, Fragment, type ComponentType, type PropsWithChildren } from 'react';
+
+import { i18n } from '@/i18n/i18n';
+import { reportCrash } from '@/utils/crashReporting';
+
+import { EmptyState } from './EmptyState';
+
+type ErrorBoundaryProps = PropsWithChildren<{ frame?: ComponentType<PropsWithChildren> }>;
+
+export class ErrorBoundary extends Component<ErrorBoundaryProps, { hasCrashed: boolean }> {
+  state = { hasCrashed: false };
+
+  static getDerivedStateFromError() {
+    return { hasCrashed: true };
+  }
+
+  componentDidCatch(error: Error) {
+    reportCrash(error);
+  }
+
+  render() {
+    const { frame: Frame = Fragment, children } = this.props;
+    if (!this.state.hasCrashed) return children;
+    return (
+      <Frame>
+        <EmptyState
+          illustration="cone"
+          title={i18n.t('states.crashTitle')}
+          message={i18n.t('states.crashMessage')}
+          action={{
+            label: i18n.t('actions.retry'),
+            onPress: () => this.setState({ hasCrashed: false }),
+          }}
+        />
+      </Frame>
+    );
+  }
+}

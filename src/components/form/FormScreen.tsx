@@ -1,0 +1,50 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import { View } from 'react-native';
+
+import { Button } from '../Button';
+import { FooterBar } from '../FooterBar';
+import { Notice } from '../Notice';
+import { Screen } from '../Screen';
+import { DiscardPrompt } from './DiscardPrompt';
+import { KeyboardLayout } from './KeyboardLayout';
+import { useFormSubmit } from './useFormSubmit';
+
+type FormScreenProps<Input extends FieldValues, Output> = PropsWithChildren<{
+  title: string;
+  form: UseFormReturn<Input, unknown, Output>;
+  submitLabel: string;
+  /** Await the request and navigate here. A rejection is shown on the form. */
+  onSubmit: (values: Output) => unknown;
+  actions?: ReactNode;
+  /** Pass false when leaving loses nothing, as with a saved draft or a deleted record. */
+  shouldConfirmDiscard?: boolean;
+}>;
+
+export function FormScreen<Input extends FieldValues, Output>({
+  title,
+  form,
+  submitLabel,
+  onSubmit,
+  actions,
+  shouldConfirmDiscard = true,
+  children,
+}: FormScreenProps<Input, Output>) {
+  const { submit, isSubmitting, errorMessage } = useFormSubmit(form, onSubmit);
+  const { isDirty } = useFormState({ control: form.control });
+
+  const footer = (
+    <FooterBar>
+      {errorMessage ? <Notice color="danger" message={errorMessage} /> : null}
+      <Button label={submitLabel} isLoading={isSubmitting} onPress={submit} />
+    </FooterBar>
+  );
+  return (
+    <Screen title={title} actions={actions} width="full" hasBottomInset={false}>
+      <KeyboardLayout footer={footer}>
+        <View className="w-full max-w-form gap-5 self-center p-4 pb-6">{children}</View>
+      </KeyboardLayout>
+      <DiscardPrompt hasUnsavedChanges={shouldConfirmDiscard && isDirty && !isSubmitting} />
+    </Screen>
+  );
+}

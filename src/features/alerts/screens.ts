@@ -1,0 +1,9 @@
+import type { ScreenDefinitions } from '@/navigation/screenDefinition';
+
+export type AlertsParams = {
+  Alerts: undefined;
+};
+
+export const alertsScreens: ScreenDefinitions<AlertsParams> = {
+  Alerts: { path: 'alerts', access: 'staff' },
+};

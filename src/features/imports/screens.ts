@@ -1,0 +1,9 @@
+import type { ScreenDefinitions } from '@/navigation/screenDefinition';
+
+export type ImportsParams = {
+  Import: undefined;
+};
+
+export const importsScreens: ScreenDefinitions<ImportsParams> = {
+  Import: { path: 'import', access: 'admin' },
+};

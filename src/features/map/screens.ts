@@ -1,0 +1,9 @@
+import type { ScreenDefinitions } from '@/navigation/screenDefinition';
+
+export type MapParams = {
+  Map: undefined;
+};
+
+export const mapScreens: ScreenDefinitions<MapParams> = {
+  Map: { path: '' },
+};

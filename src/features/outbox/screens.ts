@@ -1,0 +1,9 @@
+import type { ScreenDefinitions } from '@/navigation/screenDefinition';
+
+export type OutboxParams = {
+  Outbox: undefined;
+};
+
+export const outboxScreens: ScreenDefinitions<OutboxParams> = {
+  Outbox: { path: 'outbox', access: 'signedIn' },
+};

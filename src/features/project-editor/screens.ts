@@ -1,0 +1,9 @@
+import type { ScreenDefinitions } from '@/navigation/screenDefinition';
+
+export type ProjectEditorParams = {
+  ProjectEditor: { projectId?: string } | undefined;
+};
+
+export const projectEditorScreens: ScreenDefinitions<ProjectEditorParams> = {
+  ProjectEditor: { path: 'project-editor/:projectId?', access: 'admin' },
+};

@@ -1,0 +1,50 @@
+import type { CustomTypeOptions } from 'i18next';
+
+import { ApiError, type FieldError } from '@/api/ApiError';
+import { formatNumber } from '@/utils/numbers';
+
+import { i18n } from './i18n';
+
+type Namespaces = CustomTypeOptions['resources'];
+
+/** A key under `errors` in any namespace. */
+export type ErrorCode = {
+  [Name in keyof Namespaces]: Namespaces[Name] extends { errors: infer Errors }
+    ? keyof Errors & string
+    : never;
+}[keyof Namespaces];
+
+const codesByStatus: Record<number, ErrorCode> = {
+  401: 'unauthorized',
+  403: 'forbidden',
+  404: 'not_found',
+  409: 'conflict',
+  413: 'payload_too_large',
+  422: 'validation_failed',
+  429: 'rate_limited',
+};
+
+/** Codes arrive at run time, so the lookup is by string and covers every namespace. */
+function findMessage(code: string | undefined, values: object): string | undefined {
+  const key = `errors.${code}`;
+  const namespace = [i18n.options.ns ?? []].flat().find((ns) => i18n.exists(key, { ns }));
+  return namespace && i18n.t(`${namespace}:${key}`, { ...values, defaultValue: '' });
+}
+
+export function getFieldErrorMessage({ code, limit }: Pick<FieldError, 'code' | 'limit'>): string {
+  const values = { limit: limit == null ? '' : formatNumber(limit) };
+  return findMessage(code, values) ?? i18n.t('errors.invalid');
+}
+
+/** The sentence that a user sees for any thrown value. */
+export function getErrorMessage(error: unknown): string {
+  if (!(error instanceof ApiError)) return i18n.t('errors.unexpected');
+  if (error.kind !== 'response') return i18n.t(`errors.${error.kind}`);
+
+  const values = { minutes: Math.ceil((error.retryAfterSeconds ?? 60) / 60) };
+  return (
+    findMessage(error.code, values) ??
+    findMessage(codesByStatus[error.status ?? 0], values) ??
+    i18n.t('errors.server')
+  );
+}

@@ -1,0 +1,54 @@
+import { clsx } from 'clsx';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { CountBadge } from '@/components/CountBadge';
+import { Icon } from '@/components/Icon';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+
+import { tabIcons } from './tabs';
+import type { TabName } from './types';
+
+type TabButtonProps = {
+  name: TabName;
+  isSelected: boolean;
+  unreadCount?: number;
+  onPress: () => void;
+  className?: string;
+};
+
+export function TabButton({
+  name,
+  isSelected,
+  unreadCount = 0,
+  onPress,
+  className,
+}: TabButtonProps) {
+  const { t } = useTranslation();
+  const label = t(`tabs.${name}`);
+  const color = isSelected ? 'accent-text' : 'muted';
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={isSelected}
+      aria-label={unreadCount > 0 ? t('navigation.unread', { label, unreadCount }) : label}
+      onPress={onPress}
+      className={clsx('items-center justify-center gap-0.5 rounded-control py-2', className)}
+    >
+      <View>
+        <Icon name={tabIcons[name][isSelected ? 'active' : 'inactive']} size={24} color={color} />
+        <CountBadge count={unreadCount} className="absolute -top-1 left-3.5" />
+      </View>
+      <Text
+        variant="small"
+        weight={isSelected ? 'semibold' : 'regular'}
+        color={color}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.2}
+      >
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
