@@ -36,9 +36,12 @@ export function getFieldErrorMessage({ code, limit }: Pick<FieldError, 'code' | 
   return findMessage(code, values) ?? i18n.t('errors.invalid');
 }
 
-/** The sentence that a user sees for any thrown value. */
+/** The sentence that a user sees for any thrown value, chosen by its `code`. */
 export function getErrorMessage(error: unknown): string {
-  if (!(error instanceof ApiError)) return i18n.t('errors.unexpected');
+  if (!(error instanceof ApiError)) {
+    const code = error instanceof Error && 'code' in error ? String(error.code) : undefined;
+    return findMessage(code, {}) ?? i18n.t('errors.unexpected');
+  }
   if (error.kind !== 'response') return i18n.t(`errors.${error.kind}`);
 
   const values = { minutes: Math.ceil((error.retryAfterSeconds ?? 60) / 60) };

@@ -10,12 +10,12 @@ export function pickDate(label: string, calendarDate: string): void {
   fireEvent.press(screen.getByLabelText(label));
   if (Platform.OS === 'android') {
     const pickerProps = jest.mocked(DateTimePickerAndroid.open).mock.lastCall?.[0];
-    act(() =>
+    act(() => {
       pickerProps?.onValueChange?.(
         { nativeEvent: { timestamp: date.getTime(), utcOffset: 0 } },
         date,
-      ),
-    );
+      );
+    });
   } else {
     fireEvent(screen.getByTestId('date-time-picker'), 'valueChange', {}, date);
     fireEvent.press(screen.getByRole('button', { name: 'Done' }));
