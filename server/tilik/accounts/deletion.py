@@ -1,0 +1,16 @@
+from tilik.accounts.models import Profile
+from tilik.accounts.staff import check_not_last_admin
+from tilik.projects.assignments import remove_supervisor_assignments
+from tilik.transaction import Transaction
+
+
+def delete_account(transaction: Transaction, profile: Profile) -> None:
+    """Delete `profile`.
+
+    Foreign keys remove its identities, tokens, devices, follows and alerts, and leave the
+    records that it authored with no author.
+    """
+    if profile.is_admin:
+        check_not_last_admin(transaction, profile.id)
+    remove_supervisor_assignments(transaction, profile.id)
+    transaction.session.delete(profile)

@@ -1,0 +1,25 @@
+from typing import Literal
+
+from fastapi import APIRouter
+from sqlmodel import select
+
+from tilik.dependencies import TransactionDep
+from tilik.schemas import ResponseModel
+
+router = APIRouter(tags=["health"])
+
+
+class Health(ResponseModel):
+    status: Literal["ok"] = "ok"
+
+
+@router.get("/health")
+@router.head("/health", operation_id="probe_health")
+async def get_health() -> Health:
+    return Health()
+
+
+@router.get("/ready")
+def get_readiness(transaction: TransactionDep) -> Health:
+    transaction.session.exec(select(1))
+    return Health()

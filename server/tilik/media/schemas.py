@@ -1,0 +1,7 @@
+from uuid import UUID
+
+from tilik.schemas import ResponseModel
+
+
+class MediaPublic(ResponseModel):
+    id: UUID

@@ -1,0 +1,80 @@
+"""Registers devices, and writes pushes in the transaction that causes them."""
+
+from collections.abc import Collection
+from dataclasses import dataclass
+from uuid import UUID
+
+from sqlmodel import col, delete, select
+
+from tilik.accounts.models import SessionToken
+from tilik.push.models import Device, Language, OutboxMessage
+from tilik.push.schemas import DeviceRegistration
+from tilik.transaction import Transaction
+
+# Keeps a payload under Expo's 4,096 bytes in any script.
+MAX_TITLE_LENGTH = 150
+MAX_BODY_LENGTH = 500
+
+
+@dataclass(frozen=True)
+class PushText:
+    title: str
+    body: str
+
+
+@dataclass(frozen=True)
+class PushContent:
+    url: str
+    english: PushText
+    indonesian: PushText
+
+
+def register_device(
+    transaction: Transaction, session_token_id: UUID, registration: DeviceRegistration
+) -> None:
+    """Give the session its one device. A token registered by another session moves to it."""
+    session = transaction.session
+    session.exec(
+        delete(Device).where(
+            col(Device.session_token_id) == session_token_id,
+            col(Device.push_token) != registration.token,
+        )
+    )
+    device = session.exec(select(Device).where(Device.push_token == registration.token)).first()
+    if device and device.session_token_id == session_token_id:
+        device.language = registration.language
+        return
+    if device:  # A new row, so that the previous user's pending pushes are not delivered.
+        session.delete(device)
+        session.flush()
+    session.add(
+        Device(
+            push_token=registration.token,
+            session_token_id=session_token_id,
+            language=registration.language,
+        )
+    )
+
+
+def enqueue_push(
+    transaction: Transaction, recipient_ids: Collection[UUID], content: PushContent
+) -> None:
+    devices = transaction.session.exec(
+        select(Device.id, Device.language)
+        .join(SessionToken)
+        .where(
+            col(SessionToken.profile_id).in_(recipient_ids),
+            SessionToken.expires_at > transaction.now,
+        )
+    ).all()
+    for device_id, language in devices:
+        text = content.english if language == Language.ENGLISH else content.indonesian
+        transaction.session.add(
+            OutboxMessage(
+                device_id=device_id,
+                title=text.title[:MAX_TITLE_LENGTH],
+                body=text.body[:MAX_BODY_LENGTH],
+                url=content.url,
+                due_at=transaction.now,
+            )
+        )
