@@ -1,9 +1,12 @@
-import type { ScreenDefinitions } from '@/navigation/screenDefinition';
+import { lazyScreen, type ScreenDefinitions } from '@/navigation/screenDefinition';
 
 export type OutboxParams = {
   Outbox: undefined;
 };
 
 export const outboxScreens: ScreenDefinitions<OutboxParams> = {
-  Outbox: { path: 'outbox', access: 'signedIn' },
+  Outbox: {
+    path: 'outbox',
+    component: lazyScreen(() => import('./screens/OutboxScreen'), 'OutboxScreen'),
+  },
 };

@@ -1,3 +1,58 @@
 export const en = {
+  title: 'Outbox',
+  emptyTitle: 'Everything is sent',
+  emptyMessage: 'What you save with no signal waits here and sends by itself.',
+  pausedTitle: 'Sign in to send',
+  pausedMessage:
+    'Unsent items are saved on this device. They send when the account that made them signs in.',
+  otherAccount:
+    'This device also holds unsent items of another account. They wait for its sign-in.',
+  sections: { failed: 'Needs your attention', waiting: 'Waiting to send' },
+  kinds: { update: 'Progress update', photo: 'Photo', video: 'Video' },
+  sources: { ground: 'Ground', drone: 'Drone' },
+  pills: { queued: 'Queued', sending: 'Sending', failed: 'Not sent' },
+  explanations: {
+    offline: 'Saved on this phone. It sends when you are back online.',
+    offlineWeb: 'Saved in this browser. It sends when you are back online.',
+    queued: 'Saved. It sends in its turn.',
+    blockedUpdate: 'Waits for the earlier update of this project.',
+    blockedMedia: 'Sends after its progress update.',
+    retrying: 'The server has not confirmed it yet. It is tried again automatically.',
+    rateLimited: 'The sending limit was reached. It sends by itself at {{time}}.',
+    forbidden: 'Your account is not allowed to send this. Ask an admin, then try again.',
+    projectNotFound: 'This project no longer exists.',
+  },
+  attachedMedia_one: '{{count}} photo or video follows',
+  attachedMedia_other: '{{count}} photos or videos follow',
+  uploadProgress: 'Upload progress',
+  actions: {
+    retryNow: 'Try now',
+    discard: 'Discard',
+    cancelUpload: 'Cancel upload',
+    sendMediaOnly: 'Send only the media',
+    forItem: '{{action}}: {{title}}',
+  },
+  discard: {
+    title: 'Discard this item?',
+    message: 'It is deleted from this device and will not be sent.',
+    messageWithMedia:
+      'It is deleted from this device with its photos and videos, and will not be sent.',
+    mayHaveArrived: 'It may already have reached the server. If so, it stays there.',
+    keep: 'Keep',
+  },
+  editMedia: { title: 'Edit media', source: 'Source', caption: 'Caption' },
+  toasts: {
+    update: 'Progress update sent',
+    report: 'Report sent',
+    media: 'Media uploaded',
+  },
+  banner: {
+    failed_one: '{{count}} item was not sent',
+    failed_other: '{{count}} items were not sent',
+    paused: 'Unsent items are waiting for sign-in',
+  },
+  unsent_one: '{{count}} unsent item',
+  unsent_other: '{{count}} unsent items',
+  signOutWarning: 'Unsent items stay on this device, and send only after you sign in here again.',
   errors: {},
 };

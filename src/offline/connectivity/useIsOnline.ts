@@ -1,0 +1,10 @@
+import { onlineManager } from '@tanstack/react-query';
+import { useSyncExternalStore } from 'react';
+
+const subscribe = (listener: () => void) => onlineManager.subscribe(listener);
+const getIsOnline = () => onlineManager.isOnline();
+
+/** Tells whether the Tilik server is reachable. */
+export function useIsOnline(): boolean {
+  return useSyncExternalStore(subscribe, getIsOnline);
+}

@@ -1,0 +1,2 @@
+/** A phone carries its bundle, so it starts offline with no service worker. */
+export function installServiceWorker(): void {}

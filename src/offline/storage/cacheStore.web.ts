@@ -1,0 +1,3 @@
+import { createIndexedDbStore } from './indexedDbStore';
+
+export const cacheStore = createIndexedDbStore('tilik-cache');
