@@ -1,0 +1,1 @@
+"""Pure parsers that turn one cell into one value, or raise `CellError`."""

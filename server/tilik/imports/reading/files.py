@@ -1,0 +1,160 @@
+"""Reads .xlsx and .csv files into rows of cells, within the import limits."""
+
+import csv
+import io
+import re
+from collections.abc import Callable, Iterable, Iterator
+from dataclasses import dataclass
+from datetime import date, datetime
+from decimal import Decimal
+from functools import lru_cache, partial
+from itertools import islice
+from math import isfinite
+from zipfile import ZipFile
+
+import charset_normalizer
+from openpyxl import load_workbook
+from openpyxl.cell import Cell as WorkbookCell
+from openpyxl.cell import MergedCell
+from openpyxl.utils.escape import unescape
+from openpyxl.worksheet.worksheet import Worksheet
+
+from tilik.imports.parsing.cells import Cell
+
+MAX_FILE_BYTES = 10 * 1024 * 1024
+MAX_UNPACKED_BYTES = 100 * 1024 * 1024
+MAX_ROW_COUNT = 10_000
+MAX_COLUMN_COUNT = 256
+EXCEL_ROW_COUNT = 1_048_576
+
+ZIP_SIGNATURE = b"PK\x03\x04"
+# Excel 97-2003 workbooks, and .xlsx files with a password.
+COMPOUND_FILE_SIGNATURE = b"\xd0\xcf\x11\xe0"
+# The encodings that Excel and LibreOffice write on an Indonesian or English system.
+CSV_ENCODINGS = ["utf_8", "utf_16", "cp1252"]
+CSV_DELIMITERS = ";,\t|"
+
+
+class FileError(ValueError):
+    """The whole file is refused."""
+
+    def __init__(self, code: str, message: str) -> None:
+        super().__init__(message)
+        self.code = code
+
+
+@dataclass(frozen=True, slots=True)
+class Row:
+    number: int
+    cells: list[Cell]
+
+    def get_cell(self, index: int) -> Cell:
+        return self.cells[index] if index < len(self.cells) else ""
+
+
+@dataclass(frozen=True)
+class Sheet:
+    name: str
+    # Yields the non-empty rows lazily, so that only the chosen sheet is read in full.
+    read_rows: Callable[[], Iterator[Row]]
+
+
+def read_sheets(content: bytes) -> list[Sheet]:
+    """Return the visible sheets. The format is judged by `content`, not by the file name."""
+    if len(content) > MAX_FILE_BYTES:
+        raise FileError("file_too_large", f"file exceeds {MAX_FILE_BYTES} bytes")
+    if content.startswith(COMPOUND_FILE_SIGNATURE):
+        raise FileError("legacy_workbook", "file is an .xls or password-protected workbook")
+    if content.startswith(ZIP_SIGNATURE):
+        return _read_workbook(content)
+    return [Sheet("", partial(_read_csv_rows, _decode_text(content)))]
+
+
+def _decode_text(content: bytes) -> str:
+    match = charset_normalizer.from_bytes(content, cp_isolation=CSV_ENCODINGS, threshold=1).best()
+    if match is None or "\0" in str(match):
+        raise FileError("unreadable_file", "file is neither an .xlsx workbook nor text")
+    return str(match)
+
+
+def _read_csv_rows(text: str) -> Iterator[Row]:
+    def create_reader(delimiter: str) -> Iterator[list[str]]:
+        return csv.reader(io.StringIO(text, newline=""), delimiter=delimiter, skipinitialspace=True)
+
+    # csv.Sniffer is misled by title rows and decimal commas. Only the right delimiter splits
+    # the header into many cells that start with a letter.
+    def count_labels(delimiter: str) -> int:
+        records = islice(create_reader(delimiter), 100)
+        return max((sum(cell[:1].isalpha() for cell in cells) for cells in records), default=0)
+
+    try:
+        records = create_reader(max(CSV_DELIMITERS, key=count_labels))
+        yield from _number_rows(
+            [_convert_text(cell) for cell in cells[:MAX_COLUMN_COUNT]] for cells in records
+        )
+    except csv.Error as error:
+        raise FileError("unreadable_file", f"file is not valid CSV: {error}") from error
+
+
+def _convert_text(text: str) -> str:
+    # A leading apostrophe is how CSV exports keep text from being run as a formula.
+    return re.sub(r"^'(?=[=+@-])", "", text.strip())
+
+
+def _read_workbook(content: bytes) -> list[Sheet]:
+    # openpyxl has no error type of its own: a damaged part raises anything from zlib.error
+    # to KeyError.
+    try:
+        unpacked_bytes = sum(entry.file_size for entry in ZipFile(io.BytesIO(content)).infolist())
+        if unpacked_bytes > MAX_UNPACKED_BYTES:
+            raise FileError(
+                "unpacked_too_large", f"file unpacks to over {MAX_UNPACKED_BYTES} bytes"
+            )
+        workbook = load_workbook(
+            io.BytesIO(content), read_only=True, data_only=True, keep_links=False
+        )
+    except FileError:
+        raise
+    except Exception as error:
+        raise FileError("unreadable_file", "file is not a valid .xlsx workbook") from error
+    return [
+        Sheet(worksheet.title, partial(_read_worksheet_rows, worksheet))
+        for worksheet in workbook.worksheets
+        if worksheet.sheet_state == "visible"
+    ]
+
+
+def _read_worksheet_rows(worksheet: Worksheet) -> Iterator[Row]:
+    # Some writers declare a range smaller than their data.
+    worksheet.reset_dimensions()  # type: ignore[attr-defined]
+    try:
+        yield from _number_rows(
+            [_convert_cell(cell) for cell in cells[:MAX_COLUMN_COUNT]]
+            for cells in islice(worksheet.iter_rows(), EXCEL_ROW_COUNT)
+        )
+    except Exception as error:
+        raise FileError("unreadable_file", f"sheet {worksheet.title!r} is damaged") from error
+
+
+def _convert_cell(cell: WorkbookCell | MergedCell) -> Cell:
+    value = cell.value
+    if value is None:
+        return ""
+    if isinstance(value, date):
+        return value.date() if isinstance(value, datetime) else value
+    if isinstance(value, bool) or not isinstance(value, int | float) or not isfinite(value):
+        return unescape(str(value)).strip()
+    number = Decimal(repr(value)).normalize()
+    return f"{number.scaleb(2):f}%" if _is_percent_format(cell.number_format) else number
+
+
+@lru_cache(maxsize=256)
+def _is_percent_format(number_format: str) -> bool:
+    # A quoted or escaped percent sign is a literal and does not scale the number.
+    return "%" in re.sub(r'"[^"]*"|[\\_].', "", number_format)
+
+
+def _number_rows(records: Iterable[list[Cell]]) -> Iterator[Row]:
+    for number, cells in enumerate(records, start=1):
+        if any(cell != "" for cell in cells):
+            yield Row(number, cells)
