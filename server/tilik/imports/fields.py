@@ -1,4 +1,4 @@
-"""The fields that a sheet's columns can supply, and their labels in workbooks and messages."""
+"""The fields that a sheet's columns can supply."""
 
 from enum import StrEnum
 

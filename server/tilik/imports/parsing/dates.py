@@ -4,11 +4,14 @@ import re
 from collections.abc import Iterable
 from datetime import date, datetime, tzinfo
 from enum import StrEnum
+from itertools import product
+from typing import Literal
 
 from babel.dates import get_day_names, get_month_names
 from openpyxl.utils.datetime import from_excel
 
 from tilik.imports.parsing.cells import Cell, CellError, normalize_cell
+from tilik.schemas import MAX_YEAR, MIN_YEAR
 
 
 class DateOrder(StrEnum):
@@ -16,24 +19,18 @@ class DateOrder(StrEnum):
     MONTH_FIRST = "month_first"
 
 
-MIN_YEAR = 1990
-MAX_YEAR = 2100
-
+NAME_WIDTHS: tuple[Literal["wide", "abbreviated"], ...] = ("wide", "abbreviated")
+# Older spellings and abbreviations that CLDR lacks.
+EXTRA_MONTH_NAMES = {2: "pebruari peb", 8: "agt ags agst agust", 9: "sept", 11: "nopember nop"}
 MONTH_NUMBERS = {
     name.casefold(): number
-    for locale in ("id", "en")
-    for names in (get_month_names("wide", locale=locale), get_month_names("abbreviated", locale=locale))
-    for number, name in names.items()
-} | {
-    # Older spellings and abbreviations that CLDR lacks.
-    "pebruari": 2, "peb": 2, "agt": 8, "ags": 8, "agst": 8, "agust": 8, "sept": 9,
-    "nopember": 11, "nop": 11,
-}  # fmt: skip
+    for width, locale in product(NAME_WIDTHS, ("id", "en"))
+    for number, name in get_month_names(width, locale=locale).items()
+} | {name: number for number, names in EXTRA_MONTH_NAMES.items() for name in names.split()}
 WEEKDAY_NAMES = "|".join(
     name.casefold()
-    for locale in ("id", "en")
-    for names in (get_day_names("wide", locale=locale), get_day_names("abbreviated", locale=locale))
-    for name in names.values()
+    for width, locale in product(NAME_WIDTHS, ("id", "en"))
+    for name in get_day_names(width, locale=locale).values()
 )
 
 WEEKDAY_PATTERN = re.compile(rf"^(?:{WEEKDAY_NAMES}|jum'at)\b,? ?")

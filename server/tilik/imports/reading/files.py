@@ -61,8 +61,6 @@ class Sheet:
 
 def read_sheets(content: bytes) -> list[Sheet]:
     """Return the visible sheets. The format is judged by `content`, not by the file name."""
-    if len(content) > MAX_FILE_BYTES:
-        raise FileError("file_too_large", f"file exceeds {MAX_FILE_BYTES} bytes")
     if content.startswith(COMPOUND_FILE_SIGNATURE):
         raise FileError("legacy_workbook", "file is an .xls or password-protected workbook")
     if content.startswith(ZIP_SIGNATURE):

@@ -6,6 +6,7 @@ from dataclasses import dataclass
 
 from tilik.imports.fields import ImportField
 from tilik.imports.parsing.cells import format_cell
+from tilik.imports.parsing.text import parse_line
 from tilik.imports.reading.columns import Column, HeaderPath, find_multiplier, match_columns
 from tilik.imports.reading.files import Row
 
@@ -25,6 +26,7 @@ class Header:
     columns: list[Column]
     # The number of non-empty rows up to and including the header.
     row_count: int
+    titles: list[str]
     title_budget_year: int | None
 
 
@@ -49,13 +51,14 @@ def find_header(rows: Sequence[Row]) -> Header | None:
     while best_end < len(rows) and _is_subheader(rows[best_start:best_end], rows[best_end]):
         best_end += 1
 
-    title = " ".join(format_cell(cell) for row in rows[:best_start] for cell in row.cells)
-    title = " ".join(title.split())
+    titles = [parse_line(" ".join(map(format_cell, row.cells))) for row in rows[:best_start]]
+    title = " ".join(titles)
     title_years = set(TITLE_YEAR_PATTERN.findall(title))
     title_multiplier = find_multiplier(" ".join(TITLE_UNIT_PATTERN.findall(title)))
     return Header(
         columns=match_columns(_build_paths(rows[best_start:best_end]), title_multiplier or 1),
         row_count=best_end,
+        titles=titles,
         title_budget_year=int(title_years.pop()) if len(title_years) == 1 else None,
     )
 

@@ -20,6 +20,7 @@ class Table:
     # The sheets that hold a project table; a CSV file has one, named "".
     sheet_names: list[str]
     sheet_name: str
+    titles: list[str]
     title_budget_year: int | None
     columns: list[Column]
     rows: list[Row]
@@ -58,6 +59,7 @@ def read_table(
     return Table(
         sheet_names=list(headers),
         sheet_name=sheet_name,
+        titles=header.titles,
         title_budget_year=header.title_budget_year,
         columns=columns,
         rows=project_rows,
