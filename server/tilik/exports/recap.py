@@ -85,12 +85,17 @@ def write_recap(
         )
         for key, (width, number_format) in COLUMNS.items()
     ]
-    ordered_projects = sorted(projects, key=lambda project: (project.year, project.name, project.id))
+    ordered_projects = sorted(
+        projects, key=lambda project: (project.year, project.name, project.id)
+    )
     return write_workbook(
         SHEET_NAME.translate(language),
         [TITLE.translate(language), publisher_name, period],
         columns,
-        (_create_row(number, project, language) for number, project in enumerate(ordered_projects, 1)),
+        (
+            _create_row(number, project, language)
+            for number, project in enumerate(ordered_projects, 1)
+        ),
         _create_total_row(projects, language),
     )
 

@@ -1,3 +1,32 @@
-from fastapi import APIRouter
+from fastapi import APIRouter, Request
+from fastapi.concurrency import run_in_threadpool
 
-router = APIRouter(tags=["exports"])
+from tilik.accounts.dependencies import DetachedProfileDep, check_role
+from tilik.accounts.models import Role
+from tilik.dependencies import ServicesDep
+from tilik.exports.labels import Language
+from tilik.exports.recap import write_recap
+from tilik.exports.responses import WorkbookResponse
+from tilik.projects.catalog import get_catalog
+from tilik.schemas import Year
+
+router = APIRouter(prefix="/exports", tags=["exports"])
+
+
+@router.get("/recap.xlsx", response_class=WorkbookResponse)
+async def export_recap(
+    request: Request,
+    profile: DetachedProfileDep,
+    services: ServicesDep,
+    year: Year | None = None,
+    language: Language = "id",
+) -> WorkbookResponse:
+    """Export the projects of `year`, or of every year, published or not."""
+    check_role(profile, Role.SUPERVISOR, Role.ADMIN)
+    state = await get_catalog(request).get_state()
+    projects = [item for item in state.list_snapshots(is_staff=True) if year in (None, item.year)]
+    publisher_name = f"{services.settings.department_name} {services.region.name}"
+    content = await run_in_threadpool(
+        write_recap, projects, year, state.today, publisher_name, language
+    )
+    return WorkbookResponse.attach(content, f"recap-{state.today}.xlsx")

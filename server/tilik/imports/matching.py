@@ -32,7 +32,7 @@ class RowKey(NamedTuple):
 def load_candidates(session: Session) -> list[Candidate]:
     statement = select(
         col(Project.id),
-        func.coalesce(Project.budget_year, func.extract("year", Project.start_date)),
+        func.coalesce(Project.budget_year, func.extract("year", col(Project.start_date))),
         col(Project.name),
         col(Project.contract_number),
         col(Project.description),

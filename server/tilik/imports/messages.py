@@ -89,9 +89,7 @@ MESSAGES = {
     ),
     "already_completed": Text("was already 100% earlier.", "sudah 100% sebelumnya."),
     # Warnings
-    "rounded": Text(
-        "“{text}” is rounded to whole rupiah.", "“{text}” dibulatkan ke rupiah penuh."
-    ),
+    "rounded": Text("“{text}” is rounded to whole rupiah.", "“{text}” dibulatkan ke rupiah penuh."),
     "possible_fraction": Text(
         "is read as {text}%. If the column holds fractions, format it as a percentage.",
         "dibaca {text}%. Jika kolom berisi pecahan, ubah formatnya menjadi persen.",

@@ -61,8 +61,8 @@ def parse_rows(
                 _parse_into(parsed, field, text, 1, time_zone, DateOrder.DAY_FIRST)
         parsed_rows.append(parsed)
 
-    if column := columns.get(ImportField.ACTUAL_PCT):
-        _warn_about_fractions(parsed_rows, column.index)
+    if progress_column := columns.get(ImportField.ACTUAL_PCT):
+        _warn_about_fractions(parsed_rows, progress_column.index)
     return parsed_rows
 
 

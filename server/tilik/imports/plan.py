@@ -1,4 +1,4 @@
-"""Works out what an import would do. The preview, the confirmation and the refused rows share it."""
+"""Works out what an import would do, for the preview, the confirmation and the refused rows."""
 
 import datetime as dt
 from collections.abc import Collection

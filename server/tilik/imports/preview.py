@@ -48,7 +48,12 @@ def build_preview(plan: ImportPlan) -> ImportPreview:
 def calculate_digest(plan: ImportPlan) -> str:
     """Return a hash of what each row does, which changes when someone edits a matched field."""
     outcomes = [
-        (row.action, row.project and row.project.id, sorted(row.values.items()), _get_old_values(row))
+        (
+            row.action,
+            row.project and row.project.id,
+            sorted(row.values.items()),
+            _get_old_values(row),
+        )
         for row in plan.rows
     ]
     return hashlib.sha256(to_json([plan.as_of_date, outcomes])).hexdigest()

@@ -1,6 +1,7 @@
 """A row's errors and warnings, before they are put into words."""
 
 import dataclasses
+from collections.abc import Mapping
 from dataclasses import dataclass
 
 
@@ -9,4 +10,4 @@ class Problem:
     field: str
     code: str
     # Fills the placeholders of the code's message.
-    parameters: dict[str, object] = dataclasses.field(default_factory=dict)
+    parameters: Mapping[str, object] = dataclasses.field(default_factory=dict)

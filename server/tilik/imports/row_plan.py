@@ -93,6 +93,8 @@ def _plan_creation(context: PlanContext, plan: RowPlan) -> None:
 def _plan_changes(context: PlanContext, plan: RowPlan, project: Project) -> None:
     plan.values.setdefault("name", project.name)
     differences = find_differences(plan.values, project)
+    # The year found the project, so it can differ only from a stored null.
+    differences.pop("budget_year", None)
     actual_pct = differences.pop("actual_pct", None)
     if actual_pct is not None:
         with _collect_errors(plan):
@@ -143,7 +145,9 @@ def _choose_progress_date(
         date = context.options.completion_dates.get(row.source.number)
         if date is None:
             date = context.as_of_date
-            row.warnings.append(Problem("completion_date", "completion_date_unknown", {"date": date}))
+            row.warnings.append(
+                Problem("completion_date", "completion_date_unknown", {"date": date})
+            )
         plan.completion_date = date
     if date < start_date:
         row.errors.append(Problem("completion_date", "before_start_date"))

@@ -5,11 +5,11 @@ import math
 from typing import Any
 
 from tilik.geo.region import Region
+from tilik.imports.parsed_rows import ParsedRow
 from tilik.imports.parsing.cells import CellError
 from tilik.imports.parsing.text import find_category, parse_line, shorten_name
 from tilik.imports.problems import Problem
 from tilik.imports.schemas import ImportValues
-from tilik.imports.parsed_rows import ParsedRow
 from tilik.imports.villages import VillageIndex, extract_village_name
 from tilik.projects.models import Project, ProjectCategory
 from tilik.projects.service import MAX_DISTRICT_DISTANCE_KM
@@ -21,7 +21,9 @@ DEGREE_TOLERANCE = 1e-6
 
 def derive_values(row: ParsedRow, project: Project | None) -> dict[str, Any]:
     """Return the project fields that the row states, and add its warnings to `row`."""
-    values = {field: row.values[field] for field in ImportValues.model_fields if field in row.values}
+    values = {
+        field: row.values[field] for field in ImportValues.model_fields if field in row.values
+    }
     if "coordinates" in row.values:
         values["lat"], values["lng"] = row.values["coordinates"]
     _derive_end_date(row, values, project)

@@ -8,7 +8,7 @@ from fastapi.concurrency import run_in_threadpool
 from pydantic import ValidationError
 from starlette.datastructures import UploadFile
 
-from tilik.accounts.dependencies import UploaderDep, check_role
+from tilik.accounts.dependencies import DetachedProfileDep, check_role
 from tilik.accounts.models import Profile, Role
 from tilik.body_limit import MEGABYTE, set_body_limit
 from tilik.error_handlers import MAX_REPORTED_FIELD_ERRORS, convert_pydantic_error
@@ -46,8 +46,8 @@ class Upload:
     options: ImportOptions
 
 
-async def receive_upload(request: Request, uploader: UploaderDep) -> Upload:
-    admin = check_role(uploader, Role.ADMIN)
+async def receive_upload(request: Request, profile: DetachedProfileDep) -> Upload:
+    admin = check_role(profile, Role.ADMIN)
     set_body_limit(request, MAX_FILE_BYTES + MEGABYTE, "file_too_large", FILE_TOO_LARGE_MESSAGE)
     async with request.form(max_files=2, max_fields=10) as form:
         file, options_part = form.get("file"), form.get("options") or "{}"
@@ -74,7 +74,10 @@ def _parse_options(options_json: str | bytes) -> ImportOptions:
     except ValidationError as error:
         details = error.errors()[:MAX_REPORTED_FIELD_ERRORS]
         raise InvalidFieldsError(
-            [convert_pydantic_error({**item, "loc": item["loc"] or ("options",)}) for item in details]
+            [
+                convert_pydantic_error({**item, "loc": item["loc"] or ("options",)})
+                for item in details
+            ]
         ) from error
     fields = list(filter(None, options.column_fields.values()))
     if len(fields) != len(set(fields)):

@@ -3,7 +3,15 @@
 from decimal import Decimal
 
 from tilik.exports.labels import CATEGORY_LABELS, FIELD_LABELS, Language, Text
-from tilik.exports.workbook import DATE, GENERAL, MONEY, TEXT, CellValue, SheetColumn, write_workbook
+from tilik.exports.workbook import (
+    DATE,
+    GENERAL,
+    MONEY,
+    TEXT,
+    CellValue,
+    SheetColumn,
+    write_workbook,
+)
 from tilik.imports.parsing.cells import Cell, format_cell
 from tilik.imports.plan import ImportPlan
 from tilik.imports.preview import present_problems

@@ -87,7 +87,9 @@ def _build_project(
     }
     completion = None
     if is_completed and project.last_update_date:
-        completion = {"endDate": dt.datetime.combine(project.last_update_date, dt.time(), time_zone)}
+        completion = {
+            "endDate": dt.datetime.combine(project.last_update_date, dt.time(), time_zone)
+        }
     return _drop_empty(
         {
             "id": f"{prefix}-{project.id}" if prefix else project.id,

@@ -1,3 +1,53 @@
-from fastapi import APIRouter
+from typing import Any
 
-router = APIRouter(tags=["open_data"])
+from fastapi import APIRouter, Request, Response
+
+from tilik.dependencies import ServicesDep
+from tilik.open_data.oc4ids import write_package
+from tilik.open_data.projects_csv import write_projects_csv
+from tilik.projects.catalog import CatalogState, get_catalog
+from tilik.projects.snapshots import ProjectSnapshot
+from tilik.transaction import open_transaction
+
+router = APIRouter(prefix="/open-data", tags=["open data"])
+
+# Anyone's page or proxy may read and keep these.
+PUBLIC_HEADERS = {"Access-Control-Allow-Origin": "*", "Cache-Control": "public, no-cache"}
+CSV_HEADERS = {
+    "Content-Type": "text/csv; charset=utf-8",
+    "Content-Disposition": 'attachment; filename="projects.csv"',
+}
+
+
+class CsvResponse(Response):
+    media_type = "text/csv"
+
+
+@router.get("/projects.csv", response_class=CsvResponse)
+async def get_projects_csv(request: Request, services: ServicesDep) -> Response:
+    web_url = f"{services.settings.public_url.rstrip('/')}/app"
+    cached = await get_catalog(request).get_derived_response(
+        "projects.csv", lambda state: write_projects_csv(_list_published(state), web_url)
+    )
+    response = cached.create_response(request)
+    response.headers.update(PUBLIC_HEADERS | CSV_HEADERS)
+    return response
+
+
+@router.get("/oc4ids.json", response_model=dict[str, Any])
+async def get_oc4ids_package(request: Request, services: ServicesDep) -> Response:
+    """Return a project package of the Open Contracting for Infrastructure Data Standard 0.9.5."""
+
+    def serialize_package(state: CatalogState) -> bytes:
+        with open_transaction(services) as transaction:
+            return write_package(transaction, _list_published(state))
+
+    cached = await get_catalog(request).get_derived_response("oc4ids.json", serialize_package)
+    response = cached.create_response(request)
+    response.headers.update(PUBLIC_HEADERS)
+    return response
+
+
+def _list_published(state: CatalogState) -> list[ProjectSnapshot]:
+    projects = state.list_snapshots(is_staff=False)
+    return sorted(projects, key=lambda project: (project.year, project.name, project.id))

@@ -2,13 +2,13 @@
 
 import re
 from collections.abc import Iterable
-from datetime import date, datetime, tzinfo
+from datetime import date, datetime, timedelta, tzinfo
 from enum import StrEnum
 from itertools import product
 from typing import Literal
 
 from babel.dates import get_day_names, get_month_names
-from openpyxl.utils.datetime import from_excel
+from openpyxl.utils.datetime import WINDOWS_EPOCH
 
 from tilik.imports.parsing.cells import Cell, CellError, normalize_cell
 from tilik.schemas import MAX_YEAR, MIN_YEAR
@@ -88,8 +88,7 @@ def _strip_weekday_and_time(cell: Cell) -> str:
 def _parse_date_text(cell: Cell, time_zone: tzinfo, order: DateOrder | None) -> date:
     text = normalize_cell(cell)
     if match := SERIAL_PATTERN.fullmatch(text):
-        serial_date: datetime = from_excel(int(match["serial"]))
-        return serial_date.date()
+        return WINDOWS_EPOCH.date() + timedelta(days=int(match["serial"]))
     if ISO_PATTERN.fullmatch(text) and not TIME_PATTERN.search(text):
         timestamp = datetime.fromisoformat(text.upper())
         return (timestamp.astimezone(time_zone) if timestamp.tzinfo else timestamp).date()
