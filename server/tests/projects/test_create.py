@@ -3,7 +3,7 @@ from uuid import uuid4
 import pytest
 
 from tests.support.projects import create_project_body
-from tests.support.requests import get_field_errors
+from tests.support.requests import get_field_errors, run_concurrently
 
 
 def test_published_project_is_listed_for_a_viewer(create_project, viewer):
@@ -69,6 +69,14 @@ def test_repeated_id_returns_the_first_project(create_project, admin):
 
     assert repeated["name"] == "First name"
     assert len(admin.get("/projects").json()["items"]) == 1
+
+
+def test_concurrent_repeats_of_one_id_alert_once(create_project, admin):
+    project_id = str(uuid4())
+
+    run_concurrently(lambda _: create_project(id=project_id, actual_pct=30), 6)
+
+    assert len(admin.get("/alerts").json()["items"]) == 1
 
 
 def test_id_of_another_admins_project_is_a_conflict(create_project, create_user):

@@ -1,7 +1,7 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlmodel import col, select
+from sqlmodel import col, delete, select
 
 from tilik.accounts.models import Profile, Role
 from tilik.errors import InvalidFieldError
@@ -23,10 +23,10 @@ def assign_supervisors(
 
 
 def remove_supervisor_assignments(transaction: Transaction, supervisor_id: UUID) -> None:
-    statement = select(Assignment).where(Assignment.supervisor_id == supervisor_id)
-    for assignment in transaction.session.exec(statement).all():
-        transaction.session.delete(assignment)
-        transaction.mark_project_changed(assignment.project_id)
+    is_assigned = col(Assignment.supervisor_id) == supervisor_id
+    for project_id in transaction.session.exec(select(Assignment.project_id).where(is_assigned)):
+        transaction.mark_project_changed(project_id)
+    transaction.session.exec(delete(Assignment).where(is_assigned))
 
 
 def _check_active_supervisors(transaction: Transaction, profile_ids: set[UUID]) -> None:

@@ -4,6 +4,8 @@ import datetime as dt
 from dataclasses import dataclass
 from typing import Any
 
+from sqlalchemy.exc import IntegrityError
+
 from tilik.accounts.models import Profile
 from tilik.alerts.service import delete_target_alerts
 from tilik.errors import (
@@ -62,9 +64,15 @@ def validate_new_project(body: ProjectCreate, today: dt.date) -> Schedule:
 def create_project_once(transaction: Transaction, body: ProjectCreate, author: Profile) -> Project:
     """Create the project, or return the one that an earlier request with this `id` created."""
     project = transaction.session.get(Project, body.id)
-    if project and project.created_by != author.id:
+    if project is None:
+        try:
+            with transaction.session.begin_nested():
+                return create_project(transaction, body, author)
+        except IntegrityError:  # A concurrent request with this id committed first.
+            project = transaction.session.get(Project, body.id)
+    if project is None or project.created_by != author.id:
         raise IdConflictError(body.id)
-    return project or create_project(transaction, body, author)
+    return project
 
 
 def create_project(
