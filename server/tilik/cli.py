@@ -18,9 +18,11 @@ from tilik.app import create_api
 from tilik.database import create_database_engine, is_database_current, migrate_database
 from tilik.error_handlers import convert_pydantic_error
 from tilik.errors import ApiError
+from tilik.production.serve import serve
 from tilik.settings import DatabaseSettings
 
 cli = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
+cli.command()(serve)
 
 
 @cli.command()
