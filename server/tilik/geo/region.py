@@ -14,6 +14,8 @@ from tilik.geo.search import normalize_name, search_names
 
 DEFAULT_REGION_CODE = "33.74"
 EARTH_RADIUS_KM = 6371.0
+# A point further than this outside the bounds is not the department's concern.
+MAX_DISTANCE_OUTSIDE_KM = 10
 
 
 class Bounds(NamedTuple):

@@ -1,10 +1,13 @@
 import datetime as dt
 from typing import Any, Literal
 
-from pydantic import BaseModel, Field
+from pydantic import Field
+
+from tilik.pagination import Page
+from tilik.schemas import ResponseModel
 
 
-class GeocodeResult(BaseModel):
+class GeocodeResult(ResponseModel):
     address: str = Field(examples=["Sumurboto, Banyumanik"])
     village: str
     district: str
@@ -12,14 +15,26 @@ class GeocodeResult(BaseModel):
     lng: float
 
 
-class RegionBounds(BaseModel):
+class GeocodeResultList(Page[GeocodeResult]):
+    pass
+
+
+class VillagePublic(GeocodeResult):
+    is_located: bool = Field(description="False when lat and lng are only the district's centre.")
+
+
+class VillageList(Page[VillagePublic]):
+    pass
+
+
+class RegionBounds(ResponseModel):
     south: float
     west: float
     north: float
     east: float
 
 
-class RegionPublic(BaseModel):
+class RegionPublic(ResponseModel):
     code: str
     name: str
     time_zone: str = Field(examples=["Asia/Jakarta"])
@@ -36,18 +51,18 @@ BaseMapLayer = Literal[
 ]
 
 
-class BaseMapProperties(BaseModel):
+class BaseMapProperties(ResponseModel):
     layer: BaseMapLayer
     name: str | None
 
 
-class BaseMapFeature(BaseModel):
+class BaseMapFeature(ResponseModel):
     type: Literal["Feature"] = "Feature"
     properties: BaseMapProperties
     geometry: dict[str, Any]
 
 
-class BaseMap(BaseModel):
+class BaseMap(ResponseModel):
     """A GeoJSON feature collection."""
 
     type: Literal["FeatureCollection"] = "FeatureCollection"
