@@ -1,4 +1,3 @@
-/* global self */
 // Builds dist/sw.js, the service worker that lets the web version start with no network.
 module.exports = {
   globDirectory: 'dist',

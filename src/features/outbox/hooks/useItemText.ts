@@ -36,6 +36,7 @@ export function useItemText(item: PendingItem) {
   function explainRefusal(error: ItemError): string {
     if (error.errors.length > 0) return error.errors.map(getFieldErrorMessage).join(' ');
     if (error.code === 'forbidden') return t('explanations.forbidden');
+    if (error.code === 'id_conflict') return t('explanations.conflict');
     if (error.status === 404 && item.kind !== 'report') return t('explanations.projectNotFound');
     return getErrorMessage(toApiError(error));
   }

@@ -20,6 +20,7 @@ export const en = {
     retrying: 'The server has not confirmed it yet. It is tried again automatically.',
     rateLimited: 'The sending limit was reached. It sends by itself at {{time}}.',
     forbidden: 'Your account is not allowed to send this. Ask an admin, then try again.',
+    conflict: 'This conflicts with a record on the server. Discard it and enter it again.',
     projectNotFound: 'This project no longer exists.',
   },
   attachedMedia_one: '{{count}} photo or video follows',

@@ -24,6 +24,7 @@ export const id: Translation<typeof en> = {
     retrying: 'Server belum mengonfirmasi. Pengiriman diulang otomatis.',
     rateLimited: 'Batas pengiriman tercapai. Dikirim otomatis pukul {{time}}.',
     forbidden: 'Akun Anda tidak berwenang mengirim data ini. Hubungi admin, lalu coba lagi.',
+    conflict: 'Data ini bentrok dengan data di server. Buang, lalu isi kembali.',
     projectNotFound: 'Proyek ini sudah tidak ada.',
   },
   attachedMedia_one: '{{count}} foto atau video menyusul',
