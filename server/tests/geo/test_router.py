@@ -1,5 +1,3 @@
-from datetime import UTC, datetime
-
 import pytest
 
 
@@ -18,7 +16,7 @@ def test_region_describes_kota_semarang(client):
 
 
 def test_region_date_is_local_not_utc(client, clock):
-    clock.set(datetime(2027, 6, 30, 17, 0, tzinfo=UTC))
+    clock.set_time("2027-06-30T17:00:00+00:00")
 
     region = client.get("/geo/region").json()
 

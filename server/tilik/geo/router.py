@@ -25,7 +25,7 @@ router = APIRouter(prefix="/geo", tags=["geo"])
 @router.get("/region")
 async def get_region(services: ServicesDep, response: Response) -> RegionPublic:
     region = services.region
-    now = services.clock.now().astimezone(region.time_zone)
+    now = services.clock.now().astimezone(region.time_zone).replace(microsecond=0)
     response.headers["Cache-Control"] = "no-store"
     return RegionPublic(
         code=region.code,

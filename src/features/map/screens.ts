@@ -1,9 +1,11 @@
 import type { ScreenDefinitions } from '@/navigation/screenDefinition';
 
+import { MapScreen } from './screens/MapScreen';
+
 export type MapParams = {
   Map: undefined;
 };
 
 export const mapScreens: ScreenDefinitions<MapParams> = {
-  Map: { path: '' },
+  Map: { path: '', component: MapScreen },
 };

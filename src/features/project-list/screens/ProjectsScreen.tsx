@@ -1,0 +1,139 @@
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { FloatingButton } from '@/components/FloatingButton';
+import { IconButton } from '@/components/IconButton';
+import { QueryState } from '@/components/QueryState';
+import { TabScreen } from '@/components/Screen';
+import { ScreenTitle } from '@/components/ScreenTitle';
+import { SearchBar } from '@/components/SearchBar';
+import { useRefreshControl } from '@/components/useRefreshControl';
+import { useSession } from '@/session/useSession';
+import { useIsDesktop } from '@/theme/useIsDesktop';
+
+import { NoMatchesState, NoProjectsState } from '../components/EmptyStates';
+import { FilterChips } from '../components/FilterChips';
+import { FilterSheet } from '../components/FilterSheet';
+import { ProjectList } from '../components/ProjectList';
+import { ResultsHeader } from '../components/ResultsHeader';
+import { StatusChips } from '../components/StatusChips';
+import { useProjectFilters } from '../hooks/useProjectFilters';
+import { useProjectResults } from '../hooks/useProjectResults';
+import { useProjectScope } from '../hooks/useProjectScope';
+import type { ProjectSummary } from '../services/projectListService';
+
+export function ProjectsScreen() {
+  const { t } = useTranslation(['projectList', 'common']);
+  const navigation = useNavigation();
+  const { isAdmin } = useSession();
+  const isDesktop = useIsDesktop();
+  const { filters, searchText, setSearchText, changeFilters, clearFilters } = useProjectFilters();
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+
+  const scope = useProjectScope();
+  const isInScope = filters.scope === scope?.name ? scope?.includes : undefined;
+  const { query, allProjects, projects, statusCounts } = useProjectResults({
+    ...filters,
+    searchText,
+    isInScope,
+  });
+  const refreshControl = useRefreshControl(query);
+  const hasProjects = allProjects.length > 0;
+
+  const openProject = useCallback(
+    ({ id }: ProjectSummary) => navigation.navigate('ProjectDetail', { projectId: id }),
+    [navigation],
+  );
+
+  return (
+    <TabScreen>
+      <ScreenTitle
+        title={t('common:tabs.Projects')}
+        action={
+          <View className="flex-row flex-wrap gap-x-3">
+            {isAdmin && (
+              <Button
+                variant="text"
+                icon="cloud-upload-outline"
+                label={t('import')}
+                onPress={() => navigation.navigate('Import')}
+              />
+            )}
+            <Button
+              variant="text"
+              icon="stats-chart"
+              label={t('summary')}
+              onPress={() => navigation.navigate('Summary', { year: filters.year })}
+            />
+          </View>
+        }
+      />
+      <View className="flex-row items-center gap-2.5 px-4 pb-2">
+        <SearchBar
+          value={searchText}
+          onChangeText={setSearchText}
+          placeholder={t('searchPlaceholder')}
+          className="flex-1"
+        />
+        <IconButton
+          variant="outlined"
+          icon="options-outline"
+          label={t('filters.title')}
+          badgeCount={[filters.category, filters.district, filters.year].filter(Boolean).length}
+          onPress={() => {
+            Keyboard.dismiss();
+            setIsSheetVisible(true);
+          }}
+        />
+      </View>
+      {hasProjects && (
+        <>
+          <StatusChips
+            counts={statusCounts}
+            status={filters.status}
+            onChange={(status) => changeFilters({ status })}
+          />
+          <FilterChips filters={filters} scope={scope} onChange={changeFilters} />
+        </>
+      )}
+      <QueryState query={query}>
+        {() => (
+          <ProjectList
+            projects={projects}
+            numColumns={isDesktop ? 2 : 1}
+            scrollResetKey={JSON.stringify([filters, searchText])}
+            onPressProject={openProject}
+            refreshControl={refreshControl}
+            ListHeaderComponent={
+              <ResultsHeader
+                projectCount={projects.length}
+                sort={filters.sort}
+                onChangeSort={(sort) => changeFilters({ sort })}
+              />
+            }
+            ListEmptyComponent={
+              hasProjects ? <NoMatchesState onClear={clearFilters} /> : <NoProjectsState />
+            }
+          />
+        )}
+      </QueryState>
+      {isAdmin && (
+        <FloatingButton
+          label={t('addProject')}
+          onPress={() => navigation.navigate('ProjectEditor')}
+        />
+      )}
+      <FilterSheet
+        isVisible={isSheetVisible}
+        projects={allProjects}
+        matchCount={projects.length}
+        filters={filters}
+        onChange={changeFilters}
+        onClose={() => setIsSheetVisible(false)}
+      />
+    </TabScreen>
+  );
+}
