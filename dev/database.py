@@ -51,9 +51,11 @@ def open_mysql_database(url: URL) -> Iterator[Engine]:
 
 
 @contextmanager
-def reserve_temporary_database(server_url: URL) -> Iterator[URL]:
+def reserve_temporary_database(
+    server_url: URL, suffix: str = DATABASE_NAME_SUFFIX
+) -> Iterator[URL]:
     """Yield the URL of a new database on the same server, and drop it afterwards."""
-    url = server_url.set(database=f"tilik_{secrets.token_hex(6)}{DATABASE_NAME_SUFFIX}")
+    url = server_url.set(database=f"tilik_{secrets.token_hex(6)}{suffix}")
     _execute_on_server(url, "CREATE DATABASE {database} CHARACTER SET utf8mb4")
     try:
         yield url

@@ -16,7 +16,7 @@ GRACEFUL_SHUTDOWN_SECONDS = 30
 # Longer than a proxy's idle timeout, so that it never reuses a connection that is closing.
 KEEP_ALIVE_SECONDS = 75
 # A worker that is importing its modules on a busy machine must not be taken for a hung one.
-WORKER_HEALTH_CHECK_SECONDS = 30
+WORKER_HEALTH_CHECK_SECONDS = 60
 
 
 def serve(
