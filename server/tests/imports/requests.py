@@ -27,7 +27,9 @@ def create_new_project_sheet(*overrides):
 
 def post_sheet(actor, action, content, **options):
     return actor.post(
-        f"/imports/{action}", files={"file": ("sheet", content)}, data={"options": json.dumps(options)}
+        f"/imports/{action}",
+        files={"file": ("sheet", content)},
+        data={"options": json.dumps(options)},
     )
 
 

@@ -33,7 +33,9 @@ def test_valid_rows_become_unpublished_projects(admin, viewer):
 def test_progress_is_an_update_on_the_as_of_date(admin):
     project = import_project(admin, {}, as_of_date="2027-06-25")
 
-    assert [(item["date"], item["actual_pct"]) for item in project["updates"]] == [("2027-06-25", 50)]
+    assert [(item["date"], item["actual_pct"]) for item in project["updates"]] == [
+        ("2027-06-25", 50)
+    ]
 
 
 def test_handover_date_completes_a_finished_project_on_target(admin):

@@ -22,7 +22,14 @@ def test_department_sheet_is_read(admin):
 
     assert [[row["values"][field] for field in VALUE_FIELDS] for row in rows] == [
         ["Pelebaran Jalan Anggrek", 900_000_000, 850_500_000, "2026-01-05", "2026-11-30", 52.25],
-        ["Jembatan Kali Biru; Tahap I", 2_000_000_000, 1_900_000_000, "2026-06-01", "2026-08-29", 0],
+        [
+            "Jembatan Kali Biru; Tahap I",
+            2_000_000_000,
+            1_900_000_000,
+            "2026-06-01",
+            "2026-08-29",
+            0,
+        ],
         ["Drainase Pasar Dahlia", 75_000_000, 70_000_000, "2026-02-02", "2026-11-02", 100],
         ["Talud Sungai Cemara", 300_000_000, 310_000_000, "2026-04-01", "2026-09-30", 10],
     ]

@@ -37,7 +37,12 @@ def test_same_sheet_imports_again_with_no_change(admin):
 
     result = confirm_sheet(admin, DEPARTMENT_SHEET)
 
-    assert result == {"created_ids": [], "updated_ids": [], "unchanged_count": 3, "refused_count": 1}
+    assert result == {
+        "created_ids": [],
+        "updated_ids": [],
+        "unchanged_count": 3,
+        "refused_count": 1,
+    }
 
 
 def test_long_names_with_one_beginning_import_again_with_no_change(admin):
@@ -51,7 +56,10 @@ def test_long_names_with_one_beginning_import_again_with_no_change(admin):
 def test_preview_shows_old_and_new_values(admin, project):
     row = preview_row(admin, create_change_sheet({"Penyedia": "CV Baru", "Realisasi Fisik": "60"}))
 
-    assert (row["project_id"], row["changed_fields"]) == (project["id"], ["actual_pct", "contractor"])
+    assert (row["project_id"], row["changed_fields"]) == (
+        project["id"],
+        ["actual_pct", "contractor"],
+    )
     assert (row["old_values"]["actual_pct"], row["values"]["actual_pct"]) == (50, 60)
     assert (row["old_values"]["contractor"], row["values"]["contractor"]) == (
         "CV Contoh Satu",

@@ -17,7 +17,9 @@ def list_measures(metric):
 def find_empty_values(value):
     if value in (None, "", [], {}):
         return [value]
-    children = value.values() if isinstance(value, dict) else value if isinstance(value, list) else []
+    children = (
+        value.values() if isinstance(value, dict) else value if isinstance(value, list) else []
+    )
     return [empty for child in children for empty in find_empty_values(child)]
 
 
@@ -51,7 +53,10 @@ def test_last_update_of_each_date_is_a_metric(admin, viewer, create_project):
 def test_location_is_longitude_then_latitude(viewer, create_project):
     create_project()
 
-    assert list_projects(viewer)[0]["locations"][0]["geometry"]["coordinates"] == [110.4381, -7.0512]
+    assert list_projects(viewer)[0]["locations"][0]["geometry"]["coordinates"] == [
+        110.4381,
+        -7.0512,
+    ]
 
 
 def test_finished_project_is_in_completion(viewer, create_project):

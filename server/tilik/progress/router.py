@@ -17,4 +17,4 @@ def record_progress(
 ) -> ProgressUpdatePublic:
     project = lock_project(transaction, project_id, author)
     update = service.record_progress(transaction, project, body, author)
-    return service.present_update(update, author.display_name)
+    return service.present_update(update, project.schedule, author.display_name)

@@ -27,6 +27,7 @@ class ProgressUpdatePublic(ResponseModel):
     project_id: UUID
     date: dt.date
     actual_pct: DecimalNumber
+    planned_pct: DecimalNumber = Field(description="By the current schedule, on `date`.")
     note: str
     created_at: dt.datetime
     author_name: str | None = Field(default=None, description="Null for all but staff.")

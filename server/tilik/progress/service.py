@@ -3,7 +3,7 @@ from tilik.errors import IdConflictError, InvalidFieldError
 from tilik.progress.schemas import ProgressUpdateCreate, ProgressUpdatePublic
 from tilik.projects.access import check_can_record
 from tilik.projects.models import ProgressUpdate, Project
-from tilik.projects.rules import COMPLETE_PCT
+from tilik.projects.rules import COMPLETE_PCT, Schedule, calculate_planned_pct
 from tilik.projects.status import refresh_status
 from tilik.transaction import Transaction
 
@@ -63,10 +63,14 @@ def validate_update(
     return update
 
 
-def present_update(update: ProgressUpdate, author_name: str | None) -> ProgressUpdatePublic:
-    public_update = ProgressUpdatePublic.model_validate(update)
-    public_update.author_name = author_name
-    return public_update
+def present_update(
+    update: ProgressUpdate, schedule: Schedule, author_name: str | None
+) -> ProgressUpdatePublic:
+    return ProgressUpdatePublic(
+        **update.model_dump(),
+        planned_pct=calculate_planned_pct(schedule, update.date),
+        author_name=author_name,
+    )
 
 
 def _check_follows(previous: ProgressUpdate, update: ProgressUpdate) -> None:

@@ -3,12 +3,13 @@
 import asyncio
 import datetime as dt
 from collections.abc import Callable, Collection, Hashable
+from concurrent.futures import ThreadPoolExecutor
 from dataclasses import dataclass, field
+from typing import TypeVar
 from uuid import UUID
 
 from cachetools import LRUCache
 from fastapi import Request
-from fastapi.concurrency import run_in_threadpool
 
 from tilik.cached_response import CachedResponse
 from tilik.dependencies import run_in_transaction
@@ -22,8 +23,10 @@ from tilik.revisions import find_changed_project_ids
 from tilik.services import Services
 from tilik.transaction import Transaction, open_transaction
 
-MAX_DETAIL_CACHE_BYTES = 16 * 1024 * 1024
+MAX_DETAIL_CACHE_BYTES = 8 * 1024 * 1024
 MAX_DERIVED_RESPONSES = 24
+
+Result = TypeVar("Result")
 
 
 @dataclass(frozen=True, slots=True)
@@ -61,7 +64,9 @@ class Catalog:
         self._details: LRUCache[Hashable, CachedResponse] = LRUCache(
             MAX_DETAIL_CACHE_BYTES, getsizeof=lambda response: response.size_bytes
         )
-        # One thread rebuilds while the other requests wait for its result.
+        # Always the same thread, since the allocator keeps freed megabytes for each thread.
+        self._rebuild_executor = ThreadPoolExecutor(max_workers=1)
+        # One request rebuilds while the others wait for its result.
         self._state_lock = asyncio.Lock()
         self._response_lock = asyncio.Lock()
         self._detail_lock = asyncio.Lock()
@@ -74,7 +79,7 @@ class Catalog:
         async with self._state_lock:
             if not self._is_current(revision):
                 latest_revision = await self._revision_reader.read_revision()
-                self._state = await run_in_threadpool(self._load_state, latest_revision)
+                self._state = await self._rebuild(lambda: self._load_state(latest_revision))
             return self._state
 
     async def get_derived_response(
@@ -87,7 +92,7 @@ class Catalog:
         async with self._response_lock:
             state = self._state
             if key not in state.responses:
-                state.responses[key] = await run_in_threadpool(
+                state.responses[key] = await self._rebuild(
                     lambda: CachedResponse.from_json(build(state))
                 )
             return state.responses[key]
@@ -111,6 +116,9 @@ class Catalog:
                     request, lambda transaction: _serialize_detail(transaction, project_id)
                 )
             return self._details[key]
+
+    async def _rebuild(self, work: Callable[[], Result]) -> Result:
+        return await asyncio.wrap_future(self._rebuild_executor.submit(work))
 
     def _is_current(self, revision: int) -> bool:
         return self._state.revision >= revision and self._state.today == self._services.get_today()
@@ -151,7 +159,8 @@ def _serialize_list(state: CatalogState, is_staff: bool) -> bytes:
     )
     items = b",".join(entry.staff_json if is_staff else entry.public_json for entry in entries)
     empty_list = ProjectList(items=[], today=state.today).model_dump_json().encode()
-    return empty_list.replace(b"[]", b"[" + items + b"]")
+    prefix, suffix = empty_list.split(b"[]")
+    return b"".join([prefix, b"[", items, b"]", suffix])
 
 
 def _serialize_detail(transaction: Transaction, project_id: UUID) -> CachedResponse:

@@ -8,7 +8,7 @@ from tilik.accounts.models import Profile
 from tilik.accounts.service import get_display_names
 from tilik.cameras.service import list_project_cameras
 from tilik.history.service import find_original_schedule, list_public_changes
-from tilik.media.service import list_project_media
+from tilik.media.service import get_cover_path, list_project_media
 from tilik.progress.service import present_update
 from tilik.projects.detail_schemas import ProjectDetail, ScheduleLag, SupervisorPublic
 from tilik.projects.models import Project
@@ -23,8 +23,9 @@ from tilik.transaction import Transaction
 def build_project_detail(
     transaction: Transaction, project: Project, viewer: Profile | None
 ) -> ProjectDetail:
+    schedule = project.schedule
     evaluation = evaluate_status(
-        project.schedule, project.actual_pct, project.problem_flag, transaction.today
+        schedule, project.actual_pct, project.problem_flag, transaction.today
     )
     updates = sorted(project.updates, key=lambda update: update.sort_key, reverse=True)
     changes = list_public_changes(transaction, project, viewer)
@@ -38,13 +39,16 @@ def build_project_detail(
         {
             **project.model_dump(),
             **asdict(evaluation),
+            "cover_path": get_cover_path(transaction, project),
             "year": project.year,
             "today": transaction.today,
             "financial_pct": calculate_financial_pct(project.disbursed, project.contract_value),
             "lag": _calculate_lag(project, evaluation.deviation, transaction.today),
             "schedule": project.schedule_points,
             "original_schedule": find_original_schedule(project, changes),
-            "updates": [present_update(item, staff_names.get(item.author_id)) for item in updates],
+            "updates": [
+                present_update(item, schedule, staff_names.get(item.author_id)) for item in updates
+            ],
             "changes": changes,
             "media": list_project_media(transaction, project, viewer),
             "cameras": list_project_cameras(transaction, project, viewer),

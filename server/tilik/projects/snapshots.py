@@ -5,6 +5,7 @@ from collections import defaultdict
 from collections.abc import Collection
 from dataclasses import dataclass, fields
 from decimal import Decimal
+from functools import cache
 from typing import Any
 from uuid import UUID
 
@@ -67,15 +68,17 @@ def load_snapshots(
         statement = select(id_column, *columns)
         if project_ids is not None:
             statement = statement.where(id_column.in_(project_ids))
-        return transaction.session.connection().execute(statement)
+        return transaction.session.connection().execute(statement.execution_options(yield_per=1000))
 
     stored_columns = [getattr(Project, field.name) for field in fields(StoredColumns)]
     project_rows = fetch_rows(*stored_columns, col(Project.status).label("stored_status")).all()
+    # Schedules repeat the same dates and values, and a worker keeps them all in memory.
+    share_value = cache(lambda value: value)
     schedules: dict[UUID, list[PlanPoint]] = defaultdict(list)
     for project_id, date, planned_pct in fetch_rows(
         col(SchedulePoint.project_id), SchedulePoint.date, SchedulePoint.planned_pct
     ):
-        schedules[project_id].append(PlanPoint(date, planned_pct))
+        schedules[project_id].append(PlanPoint(share_value(date), share_value(planned_pct)))
     supervisor_ids: dict[UUID, list[UUID]] = defaultdict(list)
     for project_id, supervisor_id in fetch_rows(
         col(Assignment.project_id), Assignment.supervisor_id
