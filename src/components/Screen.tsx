@@ -58,6 +58,7 @@ export function Screen({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
+  const hasPreviousScreen = navigation.canGoBack();
 
   // The browser tab shows this title.
   useLayoutEffect(() => navigation.setOptions({ title }), [navigation, title]);
@@ -68,12 +69,16 @@ export function Screen({
       style={{ paddingBottom: hasBottomInset && !footer ? insets.bottom : 0 }}
     >
       <HeaderBar className="gap-0.5 px-1.5">
-        <IconButton
-          icon="arrow-back"
-          color="accent-text"
-          label={t('actions.back')}
-          onPress={() => navigation.goBack()}
-        />
+        {hasPreviousScreen ? (
+          <IconButton
+            icon="arrow-back"
+            color="accent-text"
+            label={t('actions.back')}
+            onPress={() => navigation.goBack()}
+          />
+        ) : (
+          <View className="w-2" />
+        )}
         <Text
           role={title ? 'heading' : undefined}
           variant="heading"

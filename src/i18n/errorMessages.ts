@@ -1,6 +1,6 @@
 import type { CustomTypeOptions } from 'i18next';
 
-import { ApiError, type FieldError } from '@/api/ApiError';
+import { ApiError } from '@/api/ApiError';
 import { formatNumber } from '@/utils/numbers';
 
 import { i18n } from './i18n';
@@ -13,6 +13,8 @@ export type ErrorCode = {
     ? keyof Errors & string
     : never;
 }[keyof Namespaces];
+
+export type CodedError = { code: string; limit?: number | null };
 
 const codesByStatus: Record<number, ErrorCode> = {
   401: 'unauthorized',
@@ -27,11 +29,13 @@ const codesByStatus: Record<number, ErrorCode> = {
 /** Codes arrive at run time, so the lookup is by string and covers every namespace. */
 function findMessage(code: string | undefined, values: object): string | undefined {
   const key = `errors.${code}`;
-  const namespace = [i18n.options.ns ?? []].flat().find((ns) => i18n.exists(key, { ns }));
+  const namespace = Object.keys(i18n.store.data.en ?? {}).find((name) =>
+    i18n.exists(`${name}:${key}`),
+  );
   return namespace && i18n.t(`${namespace}:${key}`, { ...values, defaultValue: '' });
 }
 
-export function getFieldErrorMessage({ code, limit }: Pick<FieldError, 'code' | 'limit'>): string {
+export function getFieldErrorMessage({ code, limit }: CodedError): string {
   const values = { limit: limit == null ? '' : formatNumber(limit) };
   return findMessage(code, values) ?? i18n.t('errors.invalid');
 }

@@ -2,6 +2,9 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/
 import { useMemo } from 'react';
 
 import { SheetProvider } from '@/components/Sheet';
+import { useProfileSync } from '@/features/account/hooks/useProfileSync';
+import { usePushNotifications } from '@/features/alerts/hooks/usePushNotifications';
+import { IntroductionModal } from '@/features/introduction/components/IntroductionModal';
 import { useTheme } from '@/theme/useTheme';
 
 import { linking } from './linking';
@@ -12,6 +15,8 @@ function formatDocumentTitle(options?: { title?: string }): string {
 }
 
 export function AppNavigation() {
+  useProfileSync();
+  usePushNotifications();
   const { scheme, colors } = useTheme();
   const theme = useMemo(() => {
     const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
@@ -27,6 +32,7 @@ export function AppNavigation() {
       <SheetProvider>
         <RootNavigator />
       </SheetProvider>
+      <IntroductionModal />
     </NavigationContainer>
   );
 }

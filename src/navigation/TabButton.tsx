@@ -6,6 +6,7 @@ import { CountBadge } from '@/components/CountBadge';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
+import { useUnreadAlertCount } from '@/features/alerts/hooks/useAlertsQuery';
 
 import { tabIcons } from './tabs';
 import type { TabName } from './types';
@@ -13,19 +14,14 @@ import type { TabName } from './types';
 type TabButtonProps = {
   name: TabName;
   isSelected: boolean;
-  unreadCount?: number;
   onPress: () => void;
   className?: string;
 };
 
-export function TabButton({
-  name,
-  isSelected,
-  unreadCount = 0,
-  onPress,
-  className,
-}: TabButtonProps) {
+export function TabButton({ name, isSelected, onPress, className }: TabButtonProps) {
   const { t } = useTranslation();
+  const unreadAlertCount = useUnreadAlertCount();
+  const unreadCount = name === 'Alerts' ? unreadAlertCount : 0;
   const label = t(`tabs.${name}`);
   const color = isSelected ? 'accent-text' : 'muted';
   return (

@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 
 import { getAppUrl } from '@/api/urls';
 
+import { APP_SCHEME_PREFIX, getLaunchUrl, subscribeToUrls } from './incomingUrls';
 import { screens, type ScreenParams } from './screens';
 import { STACK_NAMES, TAB_NAMES } from './tabs';
 import type { StackParams } from './types';
@@ -14,7 +15,9 @@ function getPathConfigs(names: (keyof ScreenParams)[]) {
 }
 
 export const linking: LinkingOptions<StackParams> = {
-  prefixes: ['tilik://', getAppUrl('/')],
+  prefixes: [APP_SCHEME_PREFIX, getAppUrl('/')],
+  getInitialURL: getLaunchUrl,
+  subscribe: subscribeToUrls,
   config: {
     // The browser reports the whole path; on the phone, a prefix above removes /app.
     path: Platform.OS === 'web' ? 'app' : undefined,

@@ -19,5 +19,5 @@ export function lazyScreen<Name extends string>(
   loadModule: () => Promise<Record<NoInfer<Name>, ComponentType>>,
   exportName: Name,
 ): ComponentType {
-  return lazy(async () => ({ default: (await loadModule())[exportName] }));
+  return lazy<ComponentType>(async () => ({ default: (await loadModule())[exportName] }));
 }

@@ -25,7 +25,7 @@ type Failure =
   | {
       status: number;
       code?: string;
-      errors?: Omit<FieldError, 'message'>[];
+      errors?: Partial<FieldError>[];
       retryAfterSeconds?: number;
     };
 

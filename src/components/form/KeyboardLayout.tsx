@@ -1,18 +1,17 @@
-import { useState, type PropsWithChildren, type ReactNode } from 'react';
+import { useState } from 'react';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-/** Room under the focused input for its error and counter. */
-const FIELD_CLEARANCE = 40;
+import type { KeyboardLayoutProps } from './types';
 
 /** Scrolls the focused input into view, and keeps `footer` above the keyboard. */
-export function KeyboardLayout({ footer, children }: PropsWithChildren<{ footer?: ReactNode }>) {
+export function KeyboardLayout({ footer, clearance = 40, children }: KeyboardLayoutProps) {
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
   return (
     <>
       <KeyboardAwareScrollView
-        bottomOffset={footerHeight + FIELD_CLEARANCE}
+        bottomOffset={footerHeight + clearance}
         keyboardShouldPersistTaps="handled"
         style={{ flex: 1 }}
       >

@@ -1,8 +1,9 @@
-import type { PropsWithChildren, ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 
+import type { KeyboardLayoutProps } from './types';
+
 /** The browser scrolls the focused input into view by itself. */
-export function KeyboardLayout({ footer, children }: PropsWithChildren<{ footer?: ReactNode }>) {
+export function KeyboardLayout({ footer, children }: KeyboardLayoutProps) {
   return (
     <>
       <ScrollView className="flex-1">{children}</ScrollView>

@@ -1,3 +1,5 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+
 import type { Option } from '../types';
 
 /** Dates are calendar dates, `2027-07-01`; the value is '' while empty. */
@@ -17,3 +19,9 @@ export type SelectProps<Value extends string> = {
   onChange: (value: Value) => void;
   isInvalid?: boolean;
 };
+
+export type KeyboardLayoutProps = PropsWithChildren<{
+  footer?: ReactNode;
+  /** Height under the focused input that stays visible; the default fits its error. */
+  clearance?: number;
+}>;

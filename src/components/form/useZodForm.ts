@@ -2,17 +2,13 @@ import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useForm, type DefaultValues, type FieldValues } from 'react-hook-form';
 import { z } from 'zod/v3';
 
-import type { FieldError } from '@/api/ApiError';
-import { getFieldErrorMessage, type ErrorCode } from '@/i18n/errorMessages';
+import { getFieldErrorMessage, type CodedError, type ErrorCode } from '@/i18n/errorMessages';
 
 const lowerLimitCodes: Record<string, ErrorCode> = { string: 'too_short', array: 'too_few' };
 const upperLimitCodes: Record<string, ErrorCode> = { string: 'too_long', array: 'too_many' };
 
 /** Expresses a zod issue in the server's codes, so both share one translated sentence. */
-function toFieldError(
-  issue: z.ZodIssueOptionalMessage,
-  value: unknown,
-): Pick<FieldError, 'code' | 'limit'> {
+function toFieldError(issue: z.ZodIssueOptionalMessage, value: unknown): CodedError {
   if (issue.code === 'custom' && issue.params)
     return { code: issue.params.code, limit: issue.params.limit };
   if (value == null || (typeof value === 'string' && value.trim() === ''))

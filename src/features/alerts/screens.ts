@@ -1,9 +1,13 @@
-import type { ScreenDefinitions } from '@/navigation/screenDefinition';
+import { lazyScreen, type ScreenDefinitions } from '@/navigation/screenDefinition';
 
 export type AlertsParams = {
   Alerts: undefined;
 };
 
 export const alertsScreens: ScreenDefinitions<AlertsParams> = {
-  Alerts: { path: 'alerts', access: 'staff' },
+  Alerts: {
+    path: 'alerts',
+    access: 'staff',
+    component: lazyScreen(() => import('./screens/AlertsScreen'), 'AlertsScreen'),
+  },
 };

@@ -1,0 +1,31 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { SettingsGroup, SettingsRow } from '@/components/SettingsList';
+import { PushSettingsRow } from '@/features/alerts/components/PushSettingsRow';
+import { usePushPermission } from '@/features/alerts/hooks/usePushPermission';
+import { useSession } from '@/session/useSession';
+
+export function ActivityGroup() {
+  const { t } = useTranslation('account');
+  const navigation = useNavigation();
+  const { isCitizen } = useSession();
+  const { permission } = usePushPermission();
+  return (
+    <SettingsGroup title={t('groups.work')}>
+      <SettingsRow
+        icon="cloud-upload-outline"
+        label={t('rows.outbox')}
+        onPress={() => navigation.navigate('Outbox')}
+      />
+      {permission !== 'unsupported' && <PushSettingsRow />}
+      {isCitizen && (
+        <SettingsRow
+          icon="ban-outline"
+          label={t('rows.blockedAuthors')}
+          onPress={() => navigation.navigate('BlockedAuthors')}
+        />
+      )}
+    </SettingsGroup>
+  );
+}
