@@ -1,11 +1,12 @@
 import './theme/global.css';
 
 import { QueryClientProvider } from '@tanstack/react-query';
-import { hide, preventAutoHideAsync } from 'expo-splash-screen';
+import { hide as hideSplashScreen, preventAutoHideAsync } from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { queryClient } from '@/api/queryClient';
+import { trackAppFocus } from '@/api/trackAppFocus';
 import { ErrorBoundary } from '@/components/ErrorBoundary';
 import { InputProvider } from '@/components/InputProvider';
 import { ToastHost } from '@/components/Toast';
@@ -13,6 +14,7 @@ import { en } from '@/features/locales/en';
 import { id } from '@/features/locales/id';
 import { initializeI18n } from '@/i18n/i18n';
 import { AppNavigation } from '@/navigation/AppNavigation';
+import { OfflineProvider } from '@/offline';
 import { usePreferences } from '@/session/preferences';
 import { ThemeProvider } from '@/theme/ThemeProvider';
 import { useAppFonts } from '@/theme/useAppFonts';
@@ -20,24 +22,21 @@ import { initializeCrashReporting } from '@/utils/crashReporting';
 
 initializeCrashReporting();
 initializeI18n({ en, id });
+trackAppFocus();
 void preventAutoHideAsync();
 
-/** Keeps the splash screen up until the first frame has the right font, theme and language. */
+/** The splash screen stays until navigation is ready, so the first frame has its font and theme. */
 function useIsAppReady(): boolean {
   const areFontsReady = useAppFonts();
   const [arePreferencesReady, setArePreferencesReady] = useState(false);
-  const isReady = areFontsReady && arePreferencesReady;
 
   useEffect(() => {
     void Promise.resolve(usePreferences.persist.rehydrate()).then(() =>
       setArePreferencesReady(true),
     );
   }, []);
-  useEffect(() => {
-    if (isReady) hide();
-  }, [isReady]);
 
-  return isReady;
+  return areFontsReady && arePreferencesReady;
 }
 
 export function App() {
@@ -47,9 +46,11 @@ export function App() {
     <SafeAreaProvider>
       <InputProvider>
         <ThemeProvider>
-          <ErrorBoundary>
+          <ErrorBoundary onCrash={hideSplashScreen}>
             <QueryClientProvider client={queryClient}>
-              <AppNavigation />
+              <OfflineProvider>
+                <AppNavigation />
+              </OfflineProvider>
             </QueryClientProvider>
           </ErrorBoundary>
           <ToastHost />

@@ -5,7 +5,10 @@ import { reportCrash } from '@/utils/crashReporting';
 
 import { EmptyState } from './EmptyState';
 
-type ErrorBoundaryProps = PropsWithChildren<{ frame?: ComponentType<PropsWithChildren> }>;
+type ErrorBoundaryProps = PropsWithChildren<{
+  frame?: ComponentType<PropsWithChildren>;
+  onCrash?: () => void;
+}>;
 
 export class ErrorBoundary extends Component<ErrorBoundaryProps, { hasCrashed: boolean }> {
   state = { hasCrashed: false };
@@ -16,6 +19,7 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, { hasCrashed: b
 
   componentDidCatch(error: Error) {
     reportCrash(error);
+    this.props.onCrash?.();
   }
 
   render() {

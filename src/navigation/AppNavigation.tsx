@@ -1,14 +1,26 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useMemo } from 'react';
 
+import { ScreenBannerContext } from '@/components/Screen';
 import { SheetProvider } from '@/components/Sheet';
 import { useProfileSync } from '@/features/account/hooks/useProfileSync';
 import { usePushNotifications } from '@/features/alerts/hooks/usePushNotifications';
 import { IntroductionModal } from '@/features/introduction/components/IntroductionModal';
+import { OutboxBanner } from '@/features/outbox/components/OutboxBanner';
+import { useSentItemToasts } from '@/features/outbox/hooks/useSentItemToasts';
+import { OfflineBanner } from '@/offline';
 import { useTheme } from '@/theme/useTheme';
 
 import { linking } from './linking';
 import { RootNavigator } from './RootNavigator';
+
+const screenBanners = (
+  <>
+    <OfflineBanner />
+    <OutboxBanner />
+  </>
+);
 
 function formatDocumentTitle(options?: { title?: string }): string {
   return options?.title ? `${options.title} · Tilik` : 'Tilik';
@@ -17,6 +29,7 @@ function formatDocumentTitle(options?: { title?: string }): string {
 export function AppNavigation() {
   useProfileSync();
   usePushNotifications();
+  useSentItemToasts();
   const { scheme, colors } = useTheme();
   const theme = useMemo(() => {
     const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
@@ -26,11 +39,14 @@ export function AppNavigation() {
   return (
     <NavigationContainer
       linking={linking}
+      onReady={hideSplashScreen}
       theme={theme}
       documentTitle={{ formatter: formatDocumentTitle }}
     >
       <SheetProvider>
-        <RootNavigator />
+        <ScreenBannerContext value={screenBanners}>
+          <RootNavigator />
+        </ScreenBannerContext>
       </SheetProvider>
       <IntroductionModal />
     </NavigationContainer>

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Text } from '../Text';
+import { useInvalidFieldRef } from './errorScroll';
 
 export type FieldLabelProps = {
   label: string;
@@ -32,8 +33,9 @@ export function Field({
   children,
 }: FieldProps) {
   const { t } = useTranslation();
+  const fieldRef = useInvalidFieldRef(Boolean(error));
   return (
-    <View className={clsx('gap-1.5', className)}>
+    <View ref={fieldRef} className={clsx('gap-1.5', className)}>
       <View className="flex-row items-baseline justify-between gap-3">
         <Text variant="label" className="shrink">
           {label}

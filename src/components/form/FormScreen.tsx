@@ -7,6 +7,7 @@ import { FooterBar } from '../FooterBar';
 import { Notice } from '../Notice';
 import { Screen } from '../Screen';
 import { DiscardPrompt } from './DiscardPrompt';
+import { InvalidFieldsContext, useErrorScroll } from './errorScroll';
 import { KeyboardLayout } from './KeyboardLayout';
 import { useFormSubmit } from './useFormSubmit';
 
@@ -31,7 +32,8 @@ export function FormScreen<Input extends FieldValues, Output>({
   children,
 }: FormScreenProps<Input, Output>) {
   const { submit, isSubmitting, errorMessage } = useFormSubmit(form, onSubmit);
-  const { isDirty } = useFormState({ control: form.control });
+  const { isDirty, submitCount } = useFormState({ control: form.control });
+  const { invalidFields, scrollViewRef, contentRef } = useErrorScroll(submitCount);
 
   const footer = (
     <FooterBar>
@@ -41,8 +43,10 @@ export function FormScreen<Input extends FieldValues, Output>({
   );
   return (
     <Screen title={title} actions={actions} width="full" hasBottomInset={false}>
-      <KeyboardLayout footer={footer}>
-        <View className="w-full max-w-form gap-5 self-center p-4 pb-6">{children}</View>
+      <KeyboardLayout scrollViewRef={scrollViewRef} footer={footer}>
+        <View ref={contentRef} className="w-full max-w-form gap-5 self-center p-4 pb-6">
+          <InvalidFieldsContext value={invalidFields}>{children}</InvalidFieldsContext>
+        </View>
       </KeyboardLayout>
       <DiscardPrompt hasUnsavedChanges={shouldConfirmDiscard && isDirty && !isSubmitting} />
     </Screen>

@@ -5,12 +5,20 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { KeyboardLayoutProps } from './types';
 
 /** Scrolls the focused input into view, and keeps `footer` above the keyboard. */
-export function KeyboardLayout({ footer, clearance = 40, children }: KeyboardLayoutProps) {
+export function KeyboardLayout({
+  footer,
+  scrollViewRef,
+  clearance = 40,
+  children,
+}: KeyboardLayoutProps) {
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
   return (
     <>
       <KeyboardAwareScrollView
+        ref={(scrollView) => {
+          if (scrollViewRef) scrollViewRef.current = scrollView;
+        }}
         bottomOffset={footerHeight + clearance}
         keyboardShouldPersistTaps="handled"
         style={{ flex: 1 }}

@@ -1,4 +1,5 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode, RefObject } from 'react';
+import type { ScrollView } from 'react-native';
 
 import type { Option } from '../types';
 
@@ -22,6 +23,7 @@ export type SelectProps<Value extends string> = {
 
 export type KeyboardLayoutProps = PropsWithChildren<{
   footer?: ReactNode;
+  scrollViewRef?: RefObject<ScrollView | null>;
   /** Height under the focused input that stays visible; the default fits its error. */
   clearance?: number;
 }>;

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { SettingsGroup, SettingsRow } from '@/components/SettingsList';
 import { PushSettingsRow } from '@/features/alerts/components/PushSettingsRow';
 import { usePushPermission } from '@/features/alerts/hooks/usePushPermission';
+import { OutboxSettingsRow } from '@/features/outbox/components/OutboxSettingsRow';
 import { useSession } from '@/session/useSession';
 
 export function ActivityGroup() {
@@ -13,11 +14,7 @@ export function ActivityGroup() {
   const { permission } = usePushPermission();
   return (
     <SettingsGroup title={t('groups.work')}>
-      <SettingsRow
-        icon="cloud-upload-outline"
-        label={t('rows.outbox')}
-        onPress={() => navigation.navigate('Outbox')}
-      />
+      <OutboxSettingsRow />
       {permission !== 'unsupported' && <PushSettingsRow />}
       {isCitizen && (
         <SettingsRow

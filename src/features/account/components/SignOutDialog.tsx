@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { showToast } from '@/components/Toast';
+import { UnsentItemsNotice } from '@/features/outbox/components/UnsentItemsNotice';
 
 import { useSignOut } from '../hooks/useSignOut';
 
@@ -9,8 +10,9 @@ export function SignOutDialog({ isVisible, onClose }: { isVisible: boolean; onCl
   const { t } = useTranslation('account');
   const signOut = useSignOut();
 
-  function finishSignOut() {
+  function confirmSignOut() {
     onClose();
+    signOut();
     showToast(t('signOut.done'));
   }
 
@@ -20,10 +22,10 @@ export function SignOutDialog({ isVisible, onClose }: { isVisible: boolean; onCl
       title={t('signOut.title')}
       message={t('signOut.message')}
       confirmLabel={t('signOut.label')}
-      isLoading={signOut.isPending}
-      error={signOut.error}
-      onConfirm={() => signOut.mutate(undefined, { onSuccess: finishSignOut })}
+      onConfirm={confirmSignOut}
       onCancel={onClose}
-    />
+    >
+      <UnsentItemsNotice />
+    </ConfirmDialog>
   );
 }

@@ -16,12 +16,9 @@ export function useSignOut() {
       failureCount < MAX_REVOCATION_RETRY_COUNT && isTransientError(error),
   });
 
-  return useMutation({
-    mutationFn: async () => {
-      const { token, profile } = useSessionStore.getState();
-      if (!profile) return;
-      endSession();
-      revocation.mutate(token);
-    },
-  });
+  return function signOut() {
+    const { token } = useSessionStore.getState();
+    endSession();
+    if (token) revocation.mutate(token);
+  };
 }

@@ -12,7 +12,6 @@ export const en = {
     account: 'Account',
   },
   rows: {
-    outbox: 'Waiting to send',
     blockedAuthors: 'Blocked people',
     staff: 'Staff accounts',
     import: 'Import projects',
@@ -48,8 +47,6 @@ export const en = {
     label: 'Sign out',
     title: 'Sign out?',
     message: 'You can still browse projects as a visitor.',
-    unsent_one: '{{count}} item has not been sent. Signing out deletes it from this device.',
-    unsent_other: '{{count}} items have not been sent. Signing out deletes them from this device.',
     done: 'Signed out',
   },
   deletion: {

@@ -16,7 +16,6 @@ export const id: Translation<typeof en> = {
     account: 'Akun',
   },
   rows: {
-    outbox: 'Menunggu dikirim',
     blockedAuthors: 'Pengguna diblokir',
     staff: 'Akun pegawai',
     import: 'Impor proyek',
@@ -52,8 +51,6 @@ export const id: Translation<typeof en> = {
     label: 'Keluar',
     title: 'Keluar dari akun?',
     message: 'Anda tetap dapat memantau proyek sebagai tamu.',
-    unsent_one: '{{count}} kiriman belum terkirim dan akan dihapus dari perangkat ini.',
-    unsent_other: '{{count}} kiriman belum terkirim dan akan dihapus dari perangkat ini.',
     done: 'Anda telah keluar',
   },
   deletion: {
