@@ -73,6 +73,8 @@ test('the Android app manifest asks for the minimum permissions', () => {
 });
 
 test('iOS asks for the minimum permissions, with a text in each language', () => {
+  // expo-dev-launcher adds the local network key, and a build phase strips it from a release.
+  const usageKeyPattern = /(NS(?!LocalNetwork)\w+)UsageDescription/g;
   const expectedKeys = ['NSCamera', 'NSLocationWhenInUse', 'NSMicrophone', 'NSPhotoLibrary'];
 
   for (const file of [
@@ -81,7 +83,7 @@ test('iOS asks for the minimum permissions, with a text in each language', () =>
     'Info.plist',
   ]) {
     assert.deepEqual(
-      findAll(readGeneratedFile(`ios/Tilik/${file}`), /(NS\w+)UsageDescription/g),
+      findAll(readGeneratedFile(`ios/Tilik/${file}`), usageKeyPattern),
       expectedKeys,
       file,
     );

@@ -9,6 +9,7 @@ import { usePushNotifications } from '@/features/alerts/hooks/usePushNotificatio
 import { IntroductionModal } from '@/features/introduction/components/IntroductionModal';
 import { OutboxBanner } from '@/features/outbox/components/OutboxBanner';
 import { useSentItemToasts } from '@/features/outbox/hooks/useSentItemToasts';
+import { useVillagesQuery } from '@/features/region/hooks/useVillagesQuery';
 import { OfflineBanner } from '@/offline';
 import { useTheme } from '@/theme/useTheme';
 
@@ -30,6 +31,8 @@ export function AppNavigation() {
   useProfileSync();
   usePushNotifications();
   useSentItemToasts();
+  // Caches the village list before someone needs it with no signal.
+  useVillagesQuery();
   const { scheme, colors } = useTheme();
   const theme = useMemo(() => {
     const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;

@@ -5,6 +5,7 @@ import { HeaderBar } from '@/components/HeaderBar';
 import { Logo } from '@/components/Logo';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
+import { useRegionQuery } from '@/features/region/hooks/useRegionQuery';
 import { useSession } from '@/session/useSession';
 import { useIsDesktop } from '@/theme/useIsDesktop';
 
@@ -13,6 +14,7 @@ import { useOpenTab } from './hooks';
 export function TabHeader() {
   const { t } = useTranslation();
   const { profile } = useSession();
+  const region = useRegionQuery().data;
   const openTab = useOpenTab();
   const isDesktop = useIsDesktop();
 
@@ -29,7 +31,7 @@ export function TabHeader() {
         maxFontSizeMultiplier={1.3}
         className="flex-1 pt-1"
       >
-        {''}
+        {region?.name}
       </Text>
       <Touchable
         role="button"
