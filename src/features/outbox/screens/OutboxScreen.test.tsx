@@ -117,7 +117,7 @@ test('discarding asks first, and then removes the update with its media', async 
 
   await pressButton(/^Discard:/);
   expect(screen.getByText(/with its photos and videos/)).toBeVisible();
-  await pressButton('Discard');
+  fireEvent.press(screen.getByLabelText('Discard'));
 
   expect(await screen.findByText('Everything is sent')).toBeVisible();
 });
