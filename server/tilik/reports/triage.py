@@ -1,0 +1,124 @@
+"""The staff's list and map. Each shows a group of linked reports as its primary report."""
+
+from typing import Any, NamedTuple
+
+from sqlalchemy import ColumnElement, Select
+from sqlalchemy.orm import aliased
+from sqlmodel import Session, and_, col, or_, select, true
+
+from tilik.reports.models import Report, SearchTerm
+from tilik.reports.schemas import ReportPin, TriageFilters, TriageMap, TriageRequest, TriageSort
+from tilik.reports.search import sort_by_frequency
+from tilik.reports.terms import extract_query_terms
+
+MAX_PIN_COUNT = 2000
+
+
+class SortKey(NamedTuple):
+    affected_count: int
+    ticket_number: int
+
+
+def fetch_triage_page(session: Session, request: TriageRequest) -> tuple[list[Report], str | None]:
+    """Return one page of primary reports, and the next cursor."""
+    after = SortKey(*map(int, request.cursor.split("_"))) if request.cursor else None
+    keys = _find_matches(session, request, after, request.limit + 1)
+    page_keys = keys[: request.limit]
+    statement = select(Report).where(_has_ticket_in(page_keys))
+    reports = {report.ticket_number: report for report in session.exec(statement)}
+    next_cursor = "_".join(map(str, page_keys[-1])) if len(keys) > request.limit else None
+    # A report can be deleted between the two queries.
+    return [reports[ticket] for _, ticket in page_keys if ticket in reports], next_cursor
+
+
+def fetch_triage_map(session: Session, filters: TriageFilters) -> TriageMap:
+    keys = _find_matches(session, filters, None, MAX_PIN_COUNT + 1)
+    columns = [getattr(Report, name) for name in ReportPin.model_fields]
+    rows = session.exec(select(*columns).where(_has_ticket_in(keys[:MAX_PIN_COUNT])))
+    return TriageMap(
+        items=[ReportPin.model_validate(row) for row in rows],
+        is_truncated=len(keys) > MAX_PIN_COUNT,
+    )
+
+
+def _has_ticket_in(keys: list[SortKey]) -> ColumnElement[bool]:
+    return col(Report.ticket_number).in_([key.ticket_number for key in keys])
+
+
+def _find_matches(
+    session: Session, filters: TriageFilters, after: SortKey | None, limit: int
+) -> list[SortKey]:
+    terms = sort_by_frequency(session, extract_query_terms(filters.q))
+    if filters.q and not terms:
+        return []
+    statements = _build_ordered_statements(filters, terms, after)
+    keys: list[SortKey] = []
+    for statement in statements:
+        if len(keys) < limit:
+            # The optimizer ignores LIMIT when it orders joins, and would sort every match.
+            joined_in_order = statement.prefix_with("STRAIGHT_JOIN", dialect="mysql")
+            rows = session.connection().execute(joined_in_order.limit(limit - len(keys)))
+            keys += [SortKey(*row) for row in rows]
+    return keys
+
+
+def _build_ordered_statements(
+    filters: TriageFilters, terms: list[str], after: SortKey | None
+) -> list[Select[Any]]:
+    """Return the statements whose rows, concatenated, are the matches in sort order."""
+    affected_count = col(Report.affected_count)
+    if filters.sort != TriageSort.AFFECTED:
+        return [_select_by_age(filters, terms, after).where(affected_count > 0)]
+    # Few reports affect several citizens. The rest tie at one, and are read newest first.
+    if after and after.affected_count == 1:
+        return [_select_by_age(filters, terms, after).where(affected_count == 1)]
+    return [
+        _select_by_affected_count(filters, terms, after).where(affected_count > 1),
+        _select_by_age(filters, terms, None).where(affected_count == 1),
+    ]
+
+
+def _select_by_age(filters: TriageFilters, terms: list[str], after: SortKey | None) -> Select[Any]:
+    statement = _select_filtered(filters)
+    ticket = col(Report.ticket_number)
+    if terms:
+        # Read the rarest term's entries in order, and look up the rest for each entry.
+        ticket = col(SearchTerm.ticket_number)
+        statement = statement.select_from(SearchTerm).where(SearchTerm.term == terms[0])
+        statement = _join_terms(statement, terms[1:], ticket)
+        statement = statement.join(Report, col(Report.ticket_number) == ticket)
+    if filters.sort == TriageSort.OLDEST:
+        return statement.where(ticket > after.ticket_number if after else true()).order_by(ticket)
+    statement = statement.where(ticket < after.ticket_number if after else true())
+    return statement.order_by(ticket.desc())
+
+
+def _select_by_affected_count(
+    filters: TriageFilters, terms: list[str], after: SortKey | None
+) -> Select[Any]:
+    affected_count, ticket = col(Report.affected_count), col(Report.ticket_number)
+    statement = _join_terms(_select_filtered(filters).select_from(Report), terms, ticket)
+    if after:
+        is_later_tie = and_(affected_count == after.affected_count, ticket < after.ticket_number)
+        statement = statement.where(or_(affected_count < after.affected_count, is_later_tie))
+    return statement.order_by(affected_count.desc(), ticket.desc())
+
+
+def _select_filtered(filters: TriageFilters) -> Select[Any]:
+    statement = select(Report.affected_count, Report.ticket_number)
+    if filters.status == "open":
+        statement = statement.where(col(Report.is_open) == true())
+    elif filters.status:
+        statement = statement.where(Report.status == filters.status)
+    if filters.category:
+        statement = statement.where(Report.category == filters.category)
+    if filters.district:
+        statement = statement.where(Report.district == filters.district)
+    return statement
+
+
+def _join_terms(statement: Select[Any], terms: list[str], ticket: Any) -> Select[Any]:
+    for term in terms:
+        entry = aliased(SearchTerm)
+        statement = statement.join(entry, and_(entry.term == term, entry.ticket_number == ticket))
+    return statement
