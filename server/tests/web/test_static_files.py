@@ -21,6 +21,12 @@ def test_a_screen_url_returns_the_index_page(viewer, path):
     assert response.headers["cache-control"] == "no-cache"
 
 
+def test_the_default_icon_path_redirects_to_the_export(viewer):
+    response = viewer.get("/favicon.ico", follow_redirects=False)
+
+    assert response.headers["location"] == "/app/favicon.ico"
+
+
 def test_a_missing_bundle_is_not_found(viewer):
     assert viewer.get("/app/_expo/index-ffffffffffffffffffffffffffffffff.js").status_code == 404
 

@@ -12,26 +12,30 @@ from starlette.datastructures import MutableHeaders
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 from structlog.typing import EventDict, Processor, WrappedLogger
 
-logger = structlog.get_logger(__name__)
+logger = structlog.get_logger()
 
 
 def configure_logging() -> None:
     """Writes the records of structlog and of the standard library as JSON lines on stdout."""
     shared_processors: list[Processor] = [
         structlog.contextvars.merge_contextvars,
-        structlog.stdlib.add_log_level,
-        structlog.stdlib.add_logger_name,
+        structlog.processors.add_log_level,
         structlog.processors.TimeStamper(fmt="iso", utc=True),
         _replace_exception_info,
     ]
+    renderer = structlog.processors.JSONRenderer()
+    # structlog writes directly: through the logging module, a line costs a fifth of a cached read.
     structlog.configure(
-        processors=[*shared_processors, structlog.stdlib.ProcessorFormatter.wrap_for_formatter],
-        logger_factory=structlog.stdlib.LoggerFactory(),
+        processors=[*shared_processors, renderer],
+        wrapper_class=structlog.make_filtering_bound_logger(logging.INFO),
+        logger_factory=structlog.WriteLoggerFactory(sys.stdout),
+        cache_logger_on_first_use=True,
     )
     handler = logging.StreamHandler(sys.stdout)
     handler.setFormatter(
         structlog.stdlib.ProcessorFormatter(
-            processor=structlog.processors.JSONRenderer(), foreign_pre_chain=shared_processors
+            processor=renderer,
+            foreign_pre_chain=[structlog.stdlib.add_logger_name, *shared_processors],
         )
     )
     logging.basicConfig(level=logging.INFO, handlers=[handler], force=True)

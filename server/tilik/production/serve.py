@@ -1,5 +1,6 @@
 """The `tilik serve` command."""
 
+import os
 from typing import Annotated
 
 import typer
@@ -33,6 +34,8 @@ def serve(
         typer.echo(f"Tilik cannot start.\n{error}", err=True)
         raise typer.Exit(1) from None
 
+    # Workers inherit this. With glibc's arena for each thread, one grows past 250 MB.
+    os.environ.setdefault("MALLOC_ARENA_MAX", "2")
     configure_logging()
     uvicorn.run(
         "tilik.production.app:create_production_app",

@@ -18,6 +18,12 @@ async def redirect_to_web_app() -> RedirectResponse:
     return RedirectResponse("/app/")
 
 
+@router.get("/favicon.ico")
+async def redirect_to_favicon() -> RedirectResponse:
+    """Browsers request this path for pages that name no icon, such as the legal pages."""
+    return RedirectResponse("/app/favicon.ico")
+
+
 def mount_web_app(app: FastAPI, settings: Settings) -> None:
     pages = Router(
         [
