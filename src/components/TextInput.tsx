@@ -39,7 +39,5 @@ const styles = StyleSheet.create({
     fontFamily: fontFamilies.regular,
     // Safari zooms the page when an input under 16 px takes focus.
     fontSize: 16,
-    // The surrounding frame shows the focus.
-    outlineWidth: 0,
   },
 });

@@ -29,7 +29,7 @@ export function DateInput({
         onChange={(event) => onChange(event.target.value)}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
-        className="h-[46px] min-w-0 flex-1 border-0 bg-transparent p-0 outline-none"
+        className="h-[46px] min-w-0 flex-1 border-0 bg-transparent p-0"
         style={{
           color: value ? colors.foreground : colors.muted,
           fontFamily: fontFamilies.regular,
