@@ -58,7 +58,7 @@ def test_index_precedes_the_data_so_that_playback_starts_early(process):
 
 def test_hevc_is_tagged_for_apple_players(process):
     with av.open(process(create_video(codec="libx265")).path) as container:
-        assert container.streams.video[0].codec_context.codec_tag == "hvc1"
+        assert container.streams.video[0].cctx.codec_tag == "hvc1"
 
 
 def test_portrait_recording_has_an_upright_thumbnail(process):

@@ -50,6 +50,9 @@ def _remux_video(container: InputContainer, path: Path) -> float:
     input_streams: list[av.VideoStream | av.AudioStream] = [video, *audio_streams[:1]]
     declared_seconds = float((video.duration or 0) * (video.time_base or 0))
     _check_duration(declared_seconds)
+    for stream in input_streams:
+        if any(entry.pos + entry.size > container.size for entry in stream.index_entries):
+            raise _create_damaged_error("its index points past its end")
 
     start_pts = end_pts = video.start_time or 0
     with av.open(str(path), "w", format="mp4", options={"movflags": "+faststart"}) as output:
@@ -58,12 +61,10 @@ def _remux_video(container: InputContainer, path: Path) -> float:
             for stream in input_streams
         }
         if _get_codec_name(video) == "hevc":  # Apple's players refuse FFmpeg's default, hev1.
-            output_streams[video.index].codec_context.codec_tag = "hvc1"
+            output_streams[video.index].cctx.codec_tag = "hvc1"
         for packet in container.demux(input_streams):
             if packet.pts is None:  # The empty packet that ends a stream.
                 continue
-            if packet.is_corrupt:
-                raise _create_damaged_error("a packet is incomplete")
             if packet.stream.index == video.index and not packet.is_discard:
                 end_pts = max(end_pts, packet.pts + (packet.duration or 0))
             packet.stream = output_streams[packet.stream.index]
@@ -79,14 +80,14 @@ def _remux_video(container: InputContainer, path: Path) -> float:
 def _select_video_stream(container: InputContainer) -> VideoStream:
     for stream in container.streams.video:
         if _get_codec_name(stream) in VIDEO_CODECS:
-            check_pixel_count(stream.width, stream.height)
+            check_pixel_count(stream.cctx.width, stream.cctx.height)
             return stream
     raise _create_unsupported_error(f"file has no video in: {', '.join(sorted(VIDEO_CODECS))}")
 
 
 def _get_codec_name(stream: av.VideoStream | av.AudioStream) -> str | None:
     """Return None for a codec that FFmpeg does not know, such as an iPhone's spatial audio."""
-    return stream.codec_context.codec.canonical_name if stream.codec_context else None
+    return stream.cctx.codec.canonical_name if stream.cctx else None
 
 
 def _decode_poster(path: Path) -> tuple[Image.Image, int, int]:

@@ -1,0 +1,96 @@
+import { useMutation } from '@tanstack/react-query';
+import type { ImagePickerAsset } from 'expo-image-picker';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+
+import { getErrorMessage } from '@/i18n/errorMessages';
+import type { MediaAttachment } from '@/offline';
+import { reportCrash } from '@/utils/crashReporting';
+
+import {
+  pickAssets,
+  requestPickerPermission,
+  takeInterruptedAssets,
+  type AssetOrigin,
+  type PickRequest,
+} from '../services/pickAssets';
+import { prepareAttachment } from '../services/prepareAttachment';
+import type { MediaKind } from '../types';
+
+export type PickerProblem = { deniedOrigin: AssetOrigin } | { message: string };
+
+type AttachmentPickerOptions = {
+  allowedKinds: MediaKind[];
+  remainingCount: number;
+  limitMessage: string;
+  onAdd: (attachments: MediaAttachment[]) => void;
+};
+
+/** Picks and prepares files. One refused file does not drop the others. */
+export function useAttachmentPicker({
+  allowedKinds,
+  remainingCount,
+  limitMessage,
+  onAdd,
+}: AttachmentPickerOptions) {
+  const [problem, setProblem] = useState<PickerProblem>();
+  // The field's value can change while files are being prepared.
+  const onAddRef = useRef(onAdd);
+  useEffect(() => {
+    onAddRef.current = onAdd;
+  });
+
+  const preparation = useMutation({
+    // A form holds its submit button while a mutation with this key runs.
+    mutationKey: ['form-field'],
+    networkMode: 'always',
+    mutationFn: async (assets: ImagePickerAsset[]) => {
+      const attachments: MediaAttachment[] = [];
+      // One at a time, since a decoded photo can take 200 MB.
+      for (const asset of assets.slice(0, remainingCount)) {
+        await prepareAttachment(asset, allowedKinds).then(
+          (attachment) => attachments.push(attachment),
+          showError,
+        );
+      }
+      if (assets.length > remainingCount) showLimit();
+      if (attachments.length > 0) onAddRef.current(attachments);
+    },
+  });
+
+  function showError(error: unknown) {
+    setProblem({ message: getErrorMessage(error) });
+  }
+
+  function showLimit() {
+    setProblem({ message: limitMessage });
+  }
+
+  function addAssets(assets: ImagePickerAsset[]) {
+    if (assets.length > 0) preparation.mutate(assets);
+  }
+
+  async function pickFiles(request: PickRequest) {
+    if (remainingCount <= 0) return showLimit();
+    setProblem(undefined);
+    try {
+      if (await requestPickerPermission(request.origin))
+        addAssets(await pickAssets(request, remainingCount));
+      else setProblem({ deniedOrigin: request.origin });
+    } catch (error) {
+      showError(error);
+    }
+  }
+
+  const addInterruptedAssets = useEffectEvent(addAssets);
+  useEffect(() => {
+    takeInterruptedAssets().then((assets) => addInterruptedAssets(assets), reportCrash);
+  }, []);
+
+  return {
+    pickFiles,
+    showLimit,
+    problem,
+    clearProblem: () => setProblem(undefined),
+    isPreparing: preparation.isPending,
+  };
+}
