@@ -12,6 +12,7 @@ export function buildProgressUpdate(
     project_id: PROJECT_ID,
     date: '2027-07-01',
     actual_pct: 30,
+    planned_pct: 49.73,
     note: 'Pengecoran abutmen sisi barat selesai.',
     created_at: '2027-07-01T03:00:00Z',
     author_name: null,

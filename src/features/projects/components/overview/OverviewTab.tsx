@@ -1,0 +1,32 @@
+import { useSession } from '@/session/useSession';
+
+import type { ProjectDetail } from '../../types';
+import { Columns } from '../Columns';
+import { ChangeHistory } from '../history/ChangeHistory';
+import { DetailsCard } from './DetailsCard';
+import { LocationCard } from './LocationCard';
+import { StatusCard } from './StatusCard';
+import { SupervisorsCard } from './SupervisorsCard';
+
+type OverviewTabProps = { project: ProjectDetail; onOpenMedia: () => void };
+
+export function OverviewTab({ project, onOpenMedia }: OverviewTabProps) {
+  const { isStaff } = useSession();
+  return (
+    <Columns
+      left={
+        <>
+          <StatusCard project={project} onOpenMedia={onOpenMedia} />
+          <DetailsCard project={project} />
+        </>
+      }
+      right={
+        <>
+          <LocationCard project={project} />
+          {isStaff && <SupervisorsCard supervisors={project.supervisors} />}
+          <ChangeHistory project={project} />
+        </>
+      }
+    />
+  );
+}
