@@ -91,6 +91,7 @@ function DisbursementRow({ change }: { change: Schema<'MoneyChange'> }) {
       <Text variant="caption" color="muted">
         {t('finance.total', { amount: formatRupiah(change.new_value) })}
       </Text>
+      {change.reason ? <Text variant="caption">{change.reason}</Text> : null}
     </View>
   );
 }

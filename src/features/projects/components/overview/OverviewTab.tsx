@@ -1,3 +1,4 @@
+import { ProblemFlagCard } from '@/features/progress/components/ProblemFlagCard';
 import { useSession } from '@/session/useSession';
 
 import type { ProjectDetail } from '../../types';
@@ -17,6 +18,7 @@ export function OverviewTab({ project, onOpenMedia }: OverviewTabProps) {
       left={
         <>
           <StatusCard project={project} onOpenMedia={onOpenMedia} />
+          <ProblemFlagCard project={project} />
           <DetailsCard project={project} />
         </>
       }
