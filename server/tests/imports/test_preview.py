@@ -170,7 +170,7 @@ def test_request_without_a_file_is_a_field_error(admin):
 def test_file_over_10_mb_is_refused(admin, megabytes):
     response = post_sheet(admin, "preview", bytes(int(megabytes * 2**20)))
 
-    assert (response.status_code, response.json()["code"]) == (413, "file_too_large")
+    assert (response.status_code, response.json()["code"]) == (413, "sheet_too_large")
 
 
 @pytest.mark.parametrize("action", ["preview", "confirm", "refused-rows.xlsx"])

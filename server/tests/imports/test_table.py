@@ -102,6 +102,15 @@ def test_rows_after_a_subtotal_and_a_repeated_header_are_read():
     assert list_row_numbers(table) == [3, 7]
 
 
+@pytest.mark.parametrize("line", ["(1);(2);(3);(4);5=3+4", "1.0;2.0;3.0;4.0;5.0", "1;2;5;3;4"])
+def test_column_number_row_is_skipped(line):
+    assert list_row_numbers(read_table(create_csv(HEADER, line, PROJECT))) == [3]
+
+
+def test_total_without_a_label_is_skipped():
+    assert read_table(create_csv(HEADER, PROJECT, ";;;500.000;")).skipped_rows[0].reason == "total"
+
+
 def test_project_whose_name_starts_with_total_is_read():
     table = read_table(create_csv(HEADER, "1;Total Rehab Gedung;CV Alfa;500.000;01/02/2026"))
 
@@ -168,9 +177,10 @@ def create_zip(name, content):
     [
         (lambda: b"", "header_not_found"),
         (lambda: b"a;b\n1;2", "header_not_found"),
-        (lambda: b"\x89PNG\r\n\x1a\n\x00\x00\x00\rIHDR\x00", "unreadable_file"),
+        (lambda: b"\x89PNG\r\n\x1a\n\x00\x00\x00\rIHDR\x00", "unreadable_sheet"),
+        (lambda: create_csv(HEADER, '1;"Jalan Mawar', PROJECT), "malformed_csv"),
         (lambda: b"\xd0\xcf\x11\xe0\xa1\xb1\x1a\xe1", "legacy_workbook"),
-        (lambda: create_zip("word/document.xml", "<w/>"), "unreadable_file"),
+        (lambda: create_zip("word/document.xml", "<w/>"), "unreadable_sheet"),
         (lambda: create_zip("xl/workbook.xml", bytes(100 * 2**20 + 1)), "unpacked_too_large"),
         (lambda: create_csv(HEADER, *[PROJECT] * 10_001), "too_many_rows"),
     ],

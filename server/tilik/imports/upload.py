@@ -48,7 +48,7 @@ class Upload:
 
 async def receive_upload(request: Request, profile: DetachedProfileDep) -> Upload:
     admin = check_role(profile, Role.ADMIN)
-    set_body_limit(request, MAX_FILE_BYTES + MEGABYTE, "file_too_large", FILE_TOO_LARGE_MESSAGE)
+    set_body_limit(request, MAX_FILE_BYTES + MEGABYTE, "sheet_too_large", FILE_TOO_LARGE_MESSAGE)
     async with request.form(max_files=2, max_fields=10) as form:
         file, options_part = form.get("file"), form.get("options") or "{}"
         if not isinstance(file, UploadFile):
@@ -56,7 +56,7 @@ async def receive_upload(request: Request, profile: DetachedProfileDep) -> Uploa
         content = await file.read()
         options_json = options_part if isinstance(options_part, str) else await options_part.read()
     if len(content) > MAX_FILE_BYTES:
-        raise PayloadTooLargeError(FILE_TOO_LARGE_MESSAGE, "file_too_large")
+        raise PayloadTooLargeError(FILE_TOO_LARGE_MESSAGE, "sheet_too_large")
 
     options = _parse_options(options_json)
     try:

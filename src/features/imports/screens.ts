@@ -1,9 +1,13 @@
-import type { ScreenDefinitions } from '@/navigation/screenDefinition';
+import { lazyScreen, type ScreenDefinitions } from '@/navigation/screenDefinition';
 
 export type ImportsParams = {
   Import: undefined;
 };
 
 export const importsScreens: ScreenDefinitions<ImportsParams> = {
-  Import: { path: 'import', access: 'admin' },
+  Import: {
+    path: 'import',
+    access: 'admin',
+    component: lazyScreen(() => import('./screens/ImportScreen'), 'ImportScreen'),
+  },
 };

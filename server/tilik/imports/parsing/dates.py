@@ -67,12 +67,12 @@ def parse_date(cell: Cell, time_zone: tzinfo, order: DateOrder | None) -> date:
 
 
 def detect_date_order(cells: Iterable[Cell]) -> DateOrder | None:
-    """Return day-first, or None when the only dates that show their order are month-first."""
+    """Return day-first, or None when most of the dates that show their order are month-first."""
     matches = (NUMERIC_PATTERN.fullmatch(_strip_weekday_and_time(cell)) for cell in cells)
     pairs = [(int(match["first"]), int(match["second"])) for match in matches if match]
-    has_day_first = any(second <= 12 < first for first, second in pairs)
-    has_month_first = any(first <= 12 < second for first, second in pairs)
-    return None if has_month_first and not has_day_first else DateOrder.DAY_FIRST
+    day_first_count = sum(second <= 12 < first for first, second in pairs)
+    month_first_count = sum(first <= 12 < second for first, second in pairs)
+    return None if month_first_count > day_first_count else DateOrder.DAY_FIRST
 
 
 def is_date_like(cell: Cell) -> bool:

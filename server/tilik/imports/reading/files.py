@@ -71,13 +71,14 @@ def read_sheets(content: bytes) -> list[Sheet]:
 def _decode_text(content: bytes) -> str:
     match = charset_normalizer.from_bytes(content, cp_isolation=CSV_ENCODINGS, threshold=1).best()
     if match is None or "\0" in str(match):
-        raise FileError("unreadable_file", "file is neither an .xlsx workbook nor text")
+        raise FileError("unreadable_sheet", "file is neither an .xlsx workbook nor text")
     return str(match)
 
 
 def _read_csv_rows(text: str) -> Iterator[Row]:
-    def create_reader(delimiter: str) -> Iterator[list[str]]:
-        return csv.reader(io.StringIO(text, newline=""), delimiter=delimiter, skipinitialspace=True)
+    def create_reader(delimiter: str, strict: bool = False) -> Iterator[list[str]]:
+        lines = io.StringIO(text, newline="")
+        return csv.reader(lines, delimiter=delimiter, skipinitialspace=True, strict=strict)
 
     # csv.Sniffer is misled by title rows and decimal commas. Only the right delimiter splits
     # the header into many cells that start with a letter.
@@ -86,12 +87,13 @@ def _read_csv_rows(text: str) -> Iterator[Row]:
         return max((sum(cell[:1].isalpha() for cell in cells) for cells in records), default=0)
 
     try:
-        records = create_reader(max(CSV_DELIMITERS, key=count_labels))
+        # Otherwise an unclosed quote would swallow the rest of the file as one cell.
+        records = create_reader(max(CSV_DELIMITERS, key=count_labels), strict=True)
         yield from _number_rows(
             [_convert_text(cell) for cell in cells[:MAX_COLUMN_COUNT]] for cells in records
         )
     except csv.Error as error:
-        raise FileError("unreadable_file", f"file is not valid CSV: {error}") from error
+        raise FileError("malformed_csv", f"file is not valid CSV: {error}") from error
 
 
 def _convert_text(text: str) -> str:
@@ -114,7 +116,7 @@ def _read_workbook(content: bytes) -> list[Sheet]:
     except FileError:
         raise
     except Exception as error:
-        raise FileError("unreadable_file", "file is not a valid .xlsx workbook") from error
+        raise FileError("unreadable_sheet", "file is not a valid .xlsx workbook") from error
     return [
         Sheet(worksheet.title, partial(_read_worksheet_rows, worksheet))
         for worksheet in workbook.worksheets
@@ -131,7 +133,7 @@ def _read_worksheet_rows(worksheet: Worksheet) -> Iterator[Row]:
             for cells in islice(worksheet.iter_rows(), EXCEL_ROW_COUNT)
         )
     except Exception as error:
-        raise FileError("unreadable_file", f"sheet {worksheet.title!r} is damaged") from error
+        raise FileError("unreadable_sheet", f"sheet {worksheet.title!r} is damaged") from error
 
 
 def _convert_cell(cell: WorkbookCell | MergedCell) -> Cell:

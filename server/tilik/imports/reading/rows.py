@@ -12,10 +12,12 @@ from tilik.imports.reading.columns import Column
 from tilik.imports.reading.files import Row
 
 TOTAL_PATTERN = re.compile(r"(?:sub|grand)?(?:jumlah|total|jml)|rata-?rata|average")
-COLUMN_NUMBER_PATTERN = re.compile(r"[(-]?([0-9]{1,3})\)?(?: ?[=(].*)?")
+COLUMN_NUMBER_PATTERN = re.compile(r"[(-]?([0-9]{1,3})(?:[.,]0+)?\)?(?: ?[=(].*)?")
 SUMMED_FIELDS = MONEY_FIELDS | {ImportField.ACTUAL_PCT, ImportField.DURATION_DAYS}
+NUMERIC_FIELDS = SUMMED_FIELDS | {ImportField.BUDGET_YEAR, ImportField.LAT, ImportField.LNG}
 # A row under a total still counts as a project when it fills this share of the columns.
 MIN_FILLED_SHARE = 0.7
+MIN_NUMBERED_SHARE = 0.8
 # The widest summary table that is told apart from undated projects.
 SUMMARY_COLUMN_COUNT = 4
 
@@ -66,27 +68,29 @@ def _classify_row(
     if _is_column_number_row(row) or _is_repeated_header(cells, columns, indexes):
         return SkipReason.HEADER
 
-    label = next((cell for cell in row.cells if isinstance(cell, str) and len(cell) > 2), "")
-    details = [field for field, cell in cells.items() if cell != label]
-    # Spaces are dropped for "J U M L A H". "Total Rehabilitasi" has details beyond sums.
-    is_total_label = TOTAL_PATTERN.match("".join(label.casefold().split()))
-    if is_total_label and SUMMED_FIELDS.issuperset(details):
+    if _is_total_row(row, cells):
         return SkipReason.TOTAL
-
     if not cells or (len(cells) == 1 and not _is_numbered(row)):
         return SkipReason.HEADING
     return None
 
 
+def _is_total_row(row: Row, cells: Mapping[ImportField, Cell]) -> bool:
+    """Whether `row` holds only sums, unlike a project that is called "Total Rehabilitasi"."""
+    label = next((cell for cell in row.cells if re.match("[A-Za-z].{2}", format_cell(cell))), "")
+    if not NUMERIC_FIELDS.issuperset(field for field, cell in cells.items() if cell != label):
+        return False
+    if label == "":
+        return bool(cells) and not _is_numbered(row)
+    # Spaces are dropped for "J U M L A H".
+    return TOTAL_PATTERN.match(normalize_cell(label).replace(" ", "")) is not None
+
+
 def _is_column_number_row(row: Row) -> bool:
-    numbers = []
-    for cell in row.cells:
-        if cell != "":
-            match = COLUMN_NUMBER_PATTERN.fullmatch(normalize_cell(cell))
-            if not match:
-                return False
-            numbers.append(int(match[1]))
-    return len(numbers) > 1 and numbers[0] <= 2 and numbers == sorted(numbers)
+    """Whether `row` numbers the columns, as in 1, 2, (3), 4=2+3. Added columns may lack one."""
+    texts = [normalize_cell(cell) for cell in row.cells if cell != ""]
+    numbers = {int(match[1]) for match in map(COLUMN_NUMBER_PATTERN.fullmatch, texts) if match}
+    return {1, 2} <= numbers and len(numbers) >= len(texts) * MIN_NUMBERED_SHARE
 
 
 def _is_repeated_header(
