@@ -52,6 +52,10 @@ def test_csv_is_read_as_excel_saves_it(encoding, delimiter):
     assert read_table(text.encode(encoding)).rows[0].cells == ["Jalan Café – Tahap 2", "500"]
 
 
+def test_utf8_file_with_one_symbol_is_not_read_as_windows_1252():
+    assert read_table(create_csv("Pagu;Lintang", "500;−7.05")).rows[0].cells == ["500", "−7.05"]
+
+
 def test_merged_headers_are_joined_with_their_subheaders():
     rows = [
         ["No", "Nama Paket", "Kontrak", None, "Rencana", "Realisasi", None, None],

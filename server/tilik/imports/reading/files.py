@@ -12,7 +12,7 @@ from itertools import islice
 from math import isfinite
 from zipfile import ZipFile
 
-import charset_normalizer
+from bs4 import UnicodeDammit
 from openpyxl import load_workbook
 from openpyxl.cell import Cell as WorkbookCell
 from openpyxl.cell import MergedCell
@@ -30,8 +30,8 @@ EXCEL_ROW_COUNT = 1_048_576
 ZIP_SIGNATURE = b"PK\x03\x04"
 # Excel 97-2003 workbooks, and .xlsx files with a password.
 COMPOUND_FILE_SIGNATURE = b"\xd0\xcf\x11\xe0"
-# The encodings that Excel and LibreOffice write on an Indonesian or English system.
-CSV_ENCODINGS = ["utf_8", "utf_16", "cp1252"]
+# What Excel writes on an Indonesian or English system, when there is no byte-order mark.
+CSV_ENCODINGS = ["utf-8", "windows-1252"]
 CSV_DELIMITERS = ";,\t|"
 
 
@@ -69,10 +69,10 @@ def read_sheets(content: bytes) -> list[Sheet]:
 
 
 def _decode_text(content: bytes) -> str:
-    match = charset_normalizer.from_bytes(content, cp_isolation=CSV_ENCODINGS, threshold=1).best()
-    if match is None or "\0" in str(match):
+    text = UnicodeDammit(content, user_encodings=CSV_ENCODINGS).unicode_markup
+    if text is None or "\0" in text:
         raise FileError("unreadable_sheet", "file is neither an .xlsx workbook nor text")
-    return str(match)
+    return text
 
 
 def _read_csv_rows(text: str) -> Iterator[Row]:

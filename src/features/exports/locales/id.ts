@@ -4,7 +4,7 @@ import type { en } from './en';
 
 export const id: Translation<typeof en> = {
   title: 'Ekspor',
-  forStaff: 'Untuk petugas',
+  forStaff: 'Untuk pegawai',
   openData: 'Data terbuka',
   preparing: 'Menyiapkan berkas',
   recap: {
@@ -16,7 +16,7 @@ export const id: Translation<typeof en> = {
     label: 'Rekapitulasi aduan',
     description: 'Excel, berisi semua aduan dan statusnya',
   },
-  csv: { label: 'Tabel proyek', description: 'CSV semua proyek yang dipublikasikan' },
+  csv: { label: 'Tabel proyek', description: 'CSV semua proyek yang diterbitkan' },
   oc4ids: { label: 'Data OC4IDS', description: 'JSON, berisi rencana dan realisasi fisik' },
   fileNames: { recap: 'rekap', reports: 'aduan', projects: 'proyek' },
   errors: {},

@@ -26,7 +26,7 @@ export function ColumnsTab({ preview, options, onChangeOptions }: OptionProps) {
   }
 
   function saveDefault(field: ImportField, text: string) {
-    onChangeOptions({ defaults: { ...defaults, [field]: text || undefined } });
+    onChangeOptions({ defaults: { ...defaults, [field]: text } });
     setEditedField(null);
   }
 

@@ -7,12 +7,12 @@ import { Field } from '@/components/form/Field';
 import { LabeledInput } from '@/components/form/LabeledInput';
 import { Select } from '@/components/form/Select';
 import { Sheet } from '@/components/Sheet';
+import { PROJECT_CATEGORIES } from '@/features/project-list/utils/parseFilters';
 import { formatDate } from '@/utils/dates';
 
 import { formatValue } from '../formatValue';
 import type { ImportField } from '../types';
 
-const CATEGORIES = ['road', 'bridge', 'building', 'drainage', 'irrigation', 'other'] as const;
 const DATE_FIELDS: ImportField[] = ['start_date', 'end_date', 'completion_date'];
 const NUMBER_FIELDS: ImportField[] = [
   'budget_year',
@@ -26,7 +26,9 @@ const NUMBER_FIELDS: ImportField[] = [
 /** The server reads a default as it reads a cell, so other fields keep the typed text. */
 export function formatDefaultValue(field: ImportField, text: string): string {
   if (field === 'category') {
-    return formatValue(field, { category: CATEGORIES.find((category) => category === text) });
+    return formatValue(field, {
+      category: PROJECT_CATEGORIES.find((category) => category === text),
+    });
   }
   return DATE_FIELDS.includes(field) ? formatDate(text) : text;
 }
@@ -65,7 +67,10 @@ function DefaultValueForm({ field, initialText, onSave }: DefaultValueFormProps)
         <Field label={label} hint={hint}>
           <Select
             label={label}
-            options={CATEGORIES.map((value) => ({ value, label: t(`common:category.${value}`) }))}
+            options={PROJECT_CATEGORIES.map((value) => ({
+              value,
+              label: t(`common:category.${value}`),
+            }))}
             value={text}
             onChange={setText}
           />

@@ -3,20 +3,18 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { DateInput } from '@/components/form/DateInput';
 import { Field } from '@/components/form/Field';
 import { Select } from '@/components/form/Select';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
-import { useToday } from '@/features/region/hooks/useToday';
 
 import type { OptionProps, PickedFile } from '../types';
+import { OptionDateInput } from './OptionDateInput';
 
 type FileCardProps = OptionProps & { file: PickedFile; onChooseFile: () => void };
 
 export function FileCard({ file, preview, options, onChangeOptions, onChooseFile }: FileCardProps) {
   const { t } = useTranslation('imports');
-  const today = useToday();
   const facts = [
     t('file.rowCount', { count: preview.items.length }),
     preview.title_budget_year && t('file.budgetYear', { year: preview.title_budget_year }),
@@ -58,11 +56,11 @@ export function FileCard({ file, preview, options, onChangeOptions, onChooseFile
           </Field>
         )}
         <Field label={t('file.asOfDate')} hint={t('file.asOfHint')} className="grow basis-64">
-          <DateInput
+          <OptionDateInput
             label={t('file.asOfDate')}
-            value={options.as_of_date ?? preview.options.as_of_date ?? today}
-            maximumDate={today}
-            onChange={(date) => date && onChangeOptions({ as_of_date: date })}
+            value={options.as_of_date ?? preview.options.as_of_date ?? ''}
+
+            onChange={(date) => onChangeOptions({ as_of_date: date })}
           />
         </Field>
       </View>

@@ -2,15 +2,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Card } from '@/components/Card';
-import { DateInput } from '@/components/form/DateInput';
 import { Field } from '@/components/form/Field';
 import { Icon } from '@/components/Icon';
 import { Pill } from '@/components/Pill';
 import { Text } from '@/components/Text';
-import { useToday } from '@/features/region/hooks/useToday';
 
 import { formatValue } from '../formatValue';
 import type { ImportRow, SkippedRow } from '../types';
+import { OptionDateInput } from './OptionDateInput';
 
 const actionStyles = {
   create: { icon: 'add', color: 'success' },
@@ -71,11 +70,14 @@ export function RowCard({ row, chosenCompletionDate, onChangeCompletionDate }: R
         </View>
       )}
       {row.completion_date && (
-        <CompletionDateField
-          rowNumber={row.row_number}
-          value={chosenCompletionDate ?? row.completion_date}
-          onChange={onChangeCompletionDate}
-        />
+        <Field label={t('row.completionDate')} className="max-w-sm">
+          <OptionDateInput
+            key={row.row_number}
+            label={t('row.completionDateOfRow', { number: row.row_number })}
+            value={chosenCompletionDate ?? row.completion_date}
+            onChange={onChangeCompletionDate}
+          />
+        </Field>
       )}
     </Card>
   );
@@ -138,27 +140,6 @@ function Problem({ message, isError = false }: { message: string; isError?: bool
         {message}
       </Text>
     </View>
-  );
-}
-
-type CompletionDateFieldProps = {
-  rowNumber: number;
-  value: string;
-  onChange: (date: string) => void;
-};
-
-function CompletionDateField({ rowNumber, value, onChange }: CompletionDateFieldProps) {
-  const { t } = useTranslation('imports');
-  const today = useToday();
-  return (
-    <Field label={t('row.completionDate')} className="max-w-sm">
-      <DateInput
-        label={t('row.completionDateOfRow', { number: rowNumber })}
-        value={value}
-        maximumDate={today}
-        onChange={(date) => date && onChange(date)}
-      />
-    </Field>
   );
 }
 

@@ -130,7 +130,7 @@ export const en = {
     label: 'Assign supervisors',
     description: 'So that they can record progress',
     done: 'Assigned: {{names}}',
-    empty: 'There is no other active supervisor. Add one under Account, Staff.',
+    empty: 'There is no other active supervisor. Add one under Account, Staff accounts.',
     submit_one: 'Assign to {{count}} project',
     submit_other: 'Assign to {{count, number}} projects',
   },
