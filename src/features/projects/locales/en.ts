@@ -22,6 +22,7 @@ export const en = {
     funding_source: 'Funding source',
     budget_year: 'Budget year',
     location: 'Location',
+    address: 'Address',
     start_date: 'Start date',
     end_date: 'End date',
     schedule: 'Schedule',

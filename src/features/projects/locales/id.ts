@@ -26,6 +26,7 @@ export const id: Translation<typeof en> = {
     funding_source: 'Sumber Dana',
     budget_year: 'Tahun Anggaran',
     location: 'Lokasi',
+    address: 'Alamat',
     start_date: 'Tanggal Mulai',
     end_date: 'Tanggal Selesai',
     schedule: 'Jadwal Pelaksanaan',
