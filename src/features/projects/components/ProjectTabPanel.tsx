@@ -1,6 +1,8 @@
 import type { ComponentProps } from 'react';
 import { ScrollView } from 'react-native';
 
+import { MediaTab } from '@/features/media/components/MediaTab';
+
 import type { ProjectTab } from '../screens';
 import type { ProjectDetail } from '../types';
 import { FinanceTab } from './FinanceTab';
@@ -19,6 +21,8 @@ export function ProjectTabPanel({
   onChangeTab,
   refreshControl,
 }: ProjectTabPanelProps) {
+  if (tab === 'media') return <MediaTab project={project} />;
+
   return (
     <ScrollView
       // Each tab starts at its top.

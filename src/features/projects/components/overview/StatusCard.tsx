@@ -1,14 +1,12 @@
-import { Image } from 'expo-image';
 import type { TFunction } from 'i18next';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { getServerUrl } from '@/api/urls';
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
+import { RemoteImage } from '@/features/media/components/RemoteImage';
 import { statusStyles } from '@/theme/statusStyles';
 import { countDaysBetween, formatDate } from '@/utils/dates';
 
@@ -32,20 +30,11 @@ type StatusCardProps = { project: ProjectDetail; onOpenMedia: () => void };
 
 export function StatusCard({ project, onOpenMedia }: StatusCardProps) {
   const { t } = useTranslation('projects');
-  const [failedCoverPath, setFailedCoverPath] = useState<string | null>(null);
-  const coverPath = project.cover_path;
-
   return (
     <Card isPadded={false}>
-      {coverPath !== null && coverPath !== failedCoverPath && (
-        <Touchable aria-label={t('overview.openMedia')} onPress={onOpenMedia} className="bg-border">
-          <Image
-            source={getServerUrl(coverPath)}
-            accessibilityLabel={project.name}
-            transition={150}
-            onError={() => setFailedCoverPath(coverPath)}
-            style={{ width: '100%', aspectRatio: 2 }}
-          />
+      {project.cover_path !== null && (
+        <Touchable aria-label={t('overview.openMedia')} onPress={onOpenMedia}>
+          <RemoteImage path={project.cover_path} style={{ aspectRatio: 2 }} />
         </Touchable>
       )}
       <View className="gap-3 p-4">
