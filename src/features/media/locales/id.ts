@@ -1,6 +1,8 @@
+import type { Translation } from '@/i18n/types';
+
 import type { en } from './en';
 
-export const id: typeof en = {
+export const id: Translation<typeof en> = {
   source: { all: 'Semua', ground: 'Lapangan', drone: 'Drone' },
   kind: { photo: 'Foto', video: 'Video' },
   actualPct: 'Realisasi {{percent}}',
