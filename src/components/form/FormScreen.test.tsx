@@ -1,9 +1,10 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { z } from 'zod/v3';
 
 import { ApiError } from '@/api/ApiError';
 import { usePreferences } from '@/session/preferences';
 import { pickDate, selectOption } from '@/testing/fields';
+import { enterText, pressButton } from '@/testing/interactions';
 import { getCurrentRoute, renderScreen } from '@/testing/render';
 
 import { DateField } from './DateField';
@@ -40,14 +41,6 @@ function ExampleForm({ onSubmit = jest.fn() }) {
   );
 }
 
-function enterText(label, text) {
-  fireEvent.changeText(screen.getByLabelText(label), text);
-}
-
-function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-}
-
 test('submits parsed values', async () => {
   const onSubmit = jest.fn();
   renderScreen(<ExampleForm onSubmit={onSubmit} />);
@@ -56,7 +49,7 @@ test('submits parsed values', async () => {
   enterText('Percent', '45,5');
   pickDate('Date', '2027-07-01');
   selectOption('Category', 'bridge');
-  pressButton('Save');
+  await pressButton('Save');
 
   await waitFor(() =>
     expect(onSubmit).toHaveBeenCalledWith({
@@ -88,7 +81,7 @@ test.each([
   renderScreen(<ExampleForm />);
 
   enterText(label, text);
-  pressButton('Save');
+  await pressButton('Save');
 
   expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
 });
@@ -98,7 +91,7 @@ test('shows errors in the chosen language', async () => {
   renderScreen(<ExampleForm />);
 
   enterText('Name', 'ab');
-  pressButton('Save');
+  await pressButton('Save');
 
   expect(await screen.findByText('Minimal 3 karakter.')).toBeOnTheScreen();
 });
@@ -108,7 +101,7 @@ test.each(['amount', 'field_not_in_form'])('shows a server error for %s', async 
   const error = new ApiError('', { kind: 'response', status: 422, fieldErrors });
   renderScreen(<ExampleForm onSubmit={jest.fn().mockRejectedValue(error)} />);
 
-  pressButton('Save');
+  await pressButton('Save');
 
   expect(await screen.findByText('Enter 1,000 or less.')).toBeOnTheScreen();
 });
@@ -118,7 +111,7 @@ test('keeps typed text after a failed request', async () => {
   renderScreen(<ExampleForm onSubmit={jest.fn().mockRejectedValue(error)} />);
 
   enterText('Name', 'Jembatan');
-  pressButton('Save');
+  await pressButton('Save');
 
   expect(await screen.findByText(/server cannot be reached/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Jembatan');
@@ -128,9 +121,9 @@ test('leaves an edited form only after confirmation', async () => {
   renderScreen(<ExampleForm />);
   enterText('Name', 'Jembatan');
 
-  pressButton('Back');
+  await pressButton('Back');
   expect(getCurrentRoute().name).toBe('UnderTest');
-  pressButton('Discard');
+  await pressButton('Discard');
 
   await waitFor(() => expect(getCurrentRoute().name).toBe('Tabs'));
 });
