@@ -6,7 +6,7 @@ import * as Notifications from 'expo-notifications';
 import { buildAlert, buildAlertPage } from '@/features/alerts/testing/builders';
 import { enterText, pressButton } from '@/testing/interactions';
 import { signInAs } from '@/testing/session';
-import { stubApi } from '@/testing/stubApi';
+import { stubApi, stubApiFailure } from '@/testing/stubApi';
 
 import { App } from './App';
 
@@ -91,4 +91,13 @@ test('the tabs open only after a temporary password is replaced', async () => {
   await pressButton('Save password');
 
   expect(await screen.findByRole('tab', { name: 'Map' })).toBeOnTheScreen();
+});
+
+test('a revoked token ends the session with a message', async () => {
+  signInAs('supervisor');
+  stubApiFailure('get', '/account', { status: 401 });
+
+  render(<App />);
+
+  expect(await screen.findByText('Your session has ended. Sign in again.')).toBeOnTheScreen();
 });

@@ -1,6 +1,7 @@
 import axios, { isAxiosError } from 'axios';
 
-import { endSession, useSessionStore } from '@/session/sessionStore';
+import { expireSession } from '@/session/sessionExpiry';
+import { useSessionStore } from '@/session/sessionStore';
 
 import { parseApiError } from './ApiError';
 import { API_BASE_URL } from './baseUrl';
@@ -31,7 +32,7 @@ apiClient.interceptors.response.use(undefined, (error: unknown) => {
   // A late 401 for an earlier token must not end the current session.
   const authorization = error.config?.headers.Authorization;
   if (error.status === 401 && authorization && authorization === getSessionAuthorization()) {
-    endSession();
+    expireSession();
   }
   throw parseApiError(error);
 });

@@ -1,4 +1,5 @@
 import { Component, Fragment, type ComponentType, type PropsWithChildren } from 'react';
+import { Platform } from 'react-native';
 
 import { i18n } from '@/i18n/i18n';
 import { reportCrash } from '@/utils/crashReporting';
@@ -22,6 +23,12 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, { hasCrashed: b
     this.props.onCrash?.();
   }
 
+  retry() {
+    // React.lazy remembers a failed download, so only a reload can repeat it.
+    if (Platform.OS === 'web') window.location.reload();
+    else this.setState({ hasCrashed: false });
+  }
+
   render() {
     const { frame: Frame = Fragment, children } = this.props;
     if (!this.state.hasCrashed) return children;
@@ -33,7 +40,7 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, { hasCrashed: b
           message={i18n.t('states.crashMessage')}
           action={{
             label: i18n.t('actions.retry'),
-            onPress: () => this.setState({ hasCrashed: false }),
+            onPress: () => this.retry(),
           }}
         />
       </Frame>

@@ -4,15 +4,12 @@ import { useMemo } from 'react';
 
 import { ScreenBannerContext } from '@/components/Screen';
 import { SheetProvider } from '@/components/Sheet';
-import { useProfileSync } from '@/features/account/hooks/useProfileSync';
-import { usePushNotifications } from '@/features/alerts/hooks/usePushNotifications';
 import { IntroductionModal } from '@/features/introduction/components/IntroductionModal';
 import { OutboxBanner } from '@/features/outbox/components/OutboxBanner';
-import { useSentItemToasts } from '@/features/outbox/hooks/useSentItemToasts';
-import { useVillagesQuery } from '@/features/region/hooks/useVillagesQuery';
 import { OfflineBanner } from '@/offline';
 import { useTheme } from '@/theme/useTheme';
 
+import { BackgroundTasks } from './BackgroundTasks';
 import { linking } from './linking';
 import { RootNavigator } from './RootNavigator';
 
@@ -28,11 +25,6 @@ function formatDocumentTitle(options?: { title?: string }): string {
 }
 
 export function AppNavigation() {
-  useProfileSync();
-  usePushNotifications();
-  useSentItemToasts();
-  // Caches the village list before someone needs it with no signal.
-  useVillagesQuery();
   const { scheme, colors } = useTheme();
   const theme = useMemo(() => {
     const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
@@ -52,6 +44,7 @@ export function AppNavigation() {
         </ScreenBannerContext>
       </SheetProvider>
       <IntroductionModal />
+      <BackgroundTasks />
     </NavigationContainer>
   );
 }

@@ -1,4 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { CommonActions } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -13,7 +14,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
     const target = state.routes.find((route) => route.name === name)?.key;
     // useScrollToTop listens for this event.
     navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
-    navigation.navigate({ name, params: undefined, merge: true });
+    navigation.dispatch(CommonActions.navigate(name, undefined, { merge: true }));
   }
 
   return (

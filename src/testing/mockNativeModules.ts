@@ -18,6 +18,8 @@ jest.mock('expo-crypto', () => ({
   ...jest.requireActual('expo-crypto'),
   randomUUID: require('node:crypto').randomUUID,
 }));
+jest.mock('expo-image-manipulator', () => require('./mocks/imageManipulator'));
+jest.mock('expo-image-picker', () => require('./mocks/imagePicker'));
 jest.mock('expo-linking', () => ({
   ...jest.requireActual('expo-linking'),
   getLinkingURL: jest.fn(() => null),

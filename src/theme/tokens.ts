@@ -35,7 +35,7 @@ const light: Palette = {
   border: '#DEDAD4',
   foreground: '#1C1C1C',
   muted: '#5F5F5F',
-  'accent-text': '#B8420B',
+  'accent-text': '#B03E09',
   danger: '#BF2222',
   warning: '#9C4E00',
   caution: '#756000',

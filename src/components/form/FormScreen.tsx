@@ -1,3 +1,4 @@
+import { useIsMutating } from '@tanstack/react-query';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { View } from 'react-native';
@@ -10,6 +11,9 @@ import { DiscardPrompt } from './DiscardPrompt';
 import { InvalidFieldsContext, useErrorScroll } from './errorScroll';
 import { KeyboardLayout } from './KeyboardLayout';
 import { useFormSubmit } from './useFormSubmit';
+
+/** Submitting waits for mutations with this key, such as a photo that is being compressed. */
+export const FIELD_MUTATION_KEY = ['form-field'];
 
 type FormScreenProps<Input extends FieldValues, Output> = PropsWithChildren<{
   title: string;
@@ -34,11 +38,17 @@ export function FormScreen<Input extends FieldValues, Output>({
   const { submit, isSubmitting, errorMessage } = useFormSubmit(form, onSubmit);
   const { isDirty, submitCount } = useFormState({ control: form.control });
   const { invalidFields, scrollViewRef, contentRef } = useErrorScroll(submitCount);
+  const isFieldBusy = useIsMutating({ mutationKey: FIELD_MUTATION_KEY }) > 0;
 
   const footer = (
     <FooterBar>
       {errorMessage ? <Notice color="danger" message={errorMessage} /> : null}
-      <Button label={submitLabel} isLoading={isSubmitting} onPress={submit} />
+      <Button
+        label={submitLabel}
+        isLoading={isSubmitting}
+        disabled={isFieldBusy}
+        onPress={submit}
+      />
     </FooterBar>
   );
   return (
