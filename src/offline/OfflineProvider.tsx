@@ -3,6 +3,7 @@ import { useEffect, useLayoutEffect, useState, type ReactNode } from 'react';
 
 import { reportCrash } from '@/utils/crashReporting';
 
+import { clearImagesOnSignOut } from './cache/clearImagesOnSignOut';
 import { createCachePersistence } from './cache/persistence';
 import { monitorConnectivity } from './connectivity/monitorConnectivity';
 import { installServiceWorker } from './installServiceWorker';
@@ -25,6 +26,7 @@ export function OfflineProvider({ children }: { children: ReactNode }) {
   }, []);
 
   useEffect(() => monitorConnectivity(), []);
+  useEffect(() => clearImagesOnSignOut(), []);
   useEffect(() => cache.subscribe(), [cache]);
   useEffect(() => runOutbox(queryClient, reportCrash), [queryClient]);
 

@@ -42,7 +42,10 @@ export function createRepository({ records, files, withLock, onWrite }: Reposito
     const pendingItems = items
       .filter((item) => item.state !== 'removed')
       .sort((first, second) => first.sequence - second.sequence);
-    store.setState({ items: pendingItems });
+    // Every read parses new objects, which would render each list again.
+    if (JSON.stringify(pendingItems) !== JSON.stringify(store.getState().items)) {
+      store.setState({ items: pendingItems });
+    }
     for (const item of items) if (item.state === 'removed') await purgeItem(item);
     return pendingItems;
   }

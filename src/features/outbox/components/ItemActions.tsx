@@ -19,6 +19,8 @@ export function ItemActions({ item, title, hasAttachedMedia }: ItemActionsProps)
   const [overlay, setOverlay] = useState<'discard' | 'editMedia' | null>(null);
   const closeOverlay = () => setOverlay(null);
   const retry = () => retryItem(item.id).catch(showErrorToast);
+  // The server would refuse the same invalid content again.
+  const canRetryRefusal = item.status === 'failed' && item.error?.status !== 422;
 
   function editItem() {
     if (item.kind === 'media') setOverlay('editMedia');
@@ -35,7 +37,7 @@ export function ItemActions({ item, title, hasAttachedMedia }: ItemActionsProps)
     <View className="-mx-1 -mb-3 -mt-1 flex-row flex-wrap gap-x-4">
       {item.isEditable && renderAction(t('common:actions.edit'), 'create-outline', editItem)}
       {item.status === 'retrying' && renderAction(t('actions.retryNow'), 'refresh', retry)}
-      {item.status === 'failed' && renderAction(t('common:actions.retry'), 'refresh', retry)}
+      {canRetryRefusal && renderAction(t('common:actions.retry'), 'refresh', retry)}
       {item.status === 'sending'
         ? renderAction(t('actions.cancelUpload'), 'close', () => setOverlay('discard'))
         : renderAction(t('actions.discard'), 'trash-outline', () => setOverlay('discard'))}

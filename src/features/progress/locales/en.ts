@@ -17,7 +17,7 @@ export const en = {
   save: 'Save update',
   resend: 'Save and send',
   savedOffline: 'Saved. It sends when you are back online.',
-  draftRestored: 'Your unfinished update is restored.',
+  draftRestored: 'Your unfinished update for {{date}} is restored.',
   startOver: 'Start over',
   notAssignedTitle: 'Not your project',
   notAssignedMessage: 'Only its supervisors record progress. An admin can assign you.',

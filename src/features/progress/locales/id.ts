@@ -21,7 +21,7 @@ export const id: Translation<typeof en> = {
   save: 'Simpan laporan',
   resend: 'Simpan dan kirim',
   savedOffline: 'Tersimpan. Dikirim saat Anda kembali online.',
-  draftRestored: 'Laporan yang belum selesai telah dipulihkan.',
+  draftRestored: 'Draf laporan tanggal {{date}} telah dipulihkan.',
   startOver: 'Mulai ulang',
   notAssignedTitle: 'Bukan proyek Anda',
   notAssignedMessage: 'Hanya pengawasnya yang dapat mencatat progres. Admin dapat menugaskan Anda.',
