@@ -38,7 +38,7 @@ def process_video(source: BinaryIO, output_directory: Path) -> ProcessedFile:
             raise OSError(error.errno, error.strerror) from error
         raise _create_damaged_error(str(error.strerror)) from None
     thumbnail_path = write_thumbnail(poster, output_directory)
-    return ProcessedFile(path, thumbnail_path, width, height, round(duration_seconds, 2))
+    return ProcessedFile(path, thumbnail_path, width, height, duration_seconds)
 
 
 def _remux_video(container: InputContainer, path: Path) -> float:
@@ -70,7 +70,7 @@ def _remux_video(container: InputContainer, path: Path) -> float:
             packet.stream = output_streams[packet.stream.index]
             output.mux(packet)
 
-    measured_seconds = float((end_pts - start_pts) * (video.time_base or 0))
+    measured_seconds = round(float((end_pts - start_pts) * (video.time_base or 0)), 2)
     _check_duration(measured_seconds)
     if measured_seconds <= max(0, declared_seconds - DURATION_TOLERANCE_SECONDS):
         raise _create_damaged_error(f"it holds {measured_seconds:.1f} of {declared_seconds:.1f} s")
@@ -82,6 +82,8 @@ def _select_video_stream(container: InputContainer) -> VideoStream:
         if _get_codec_name(stream) in VIDEO_CODECS:
             check_pixel_count(stream.cctx.width, stream.cctx.height)
             return stream
+    if not any(stream.cctx for stream in container.streams):
+        raise _create_damaged_error("no track can be read")
     raise _create_unsupported_error(f"file has no video in: {', '.join(sorted(VIDEO_CODECS))}")
 
 

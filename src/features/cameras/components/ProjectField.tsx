@@ -33,8 +33,8 @@ function ProjectSearch({ onSelect }: { onSelect: (project: ProjectOption) => voi
         placeholder={t('editor.searchProjects')}
       />
       <QueryState query={query} skeleton={<CardListSkeleton count={2} />}>
-        {({ items }) => {
-          const matches = items.filter(({ name }) => name.toLowerCase().includes(searchTerm));
+        {(projects) => {
+          const matches = projects.filter(({ name }) => name.toLowerCase().includes(searchTerm));
           if (matches.length === 0) return <Text color="muted">{t('editor.noProjectMatch')}</Text>;
           return (
             <SettingsGroup>
