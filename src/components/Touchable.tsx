@@ -1,8 +1,28 @@
 import { clsx } from 'clsx';
 import type { Ref } from 'react';
-import { Pressable, type PressableProps, type View } from 'react-native';
+import {
+  Platform,
+  Pressable,
+  type GestureResponderEvent,
+  type PressableProps,
+  type View,
+} from 'react-native';
 
 export type TouchableProps = PressableProps & { ref?: Ref<View> };
+
+const SPACE_ACTIVATED_ROLES = ['checkbox', 'radio', 'switch', 'tab'];
+
+/** react-native-web activates only buttons with the space bar; ARIA expects it of these too. */
+function getSpaceKeyProps({ role = 'button', disabled, onPress }: TouchableProps): object {
+  if (Platform.OS !== 'web' || disabled || !SPACE_ACTIVATED_ROLES.includes(role)) return {};
+  return {
+    onKeyDown(event: GestureResponderEvent & { key: string }) {
+      if (event.key !== ' ') return;
+      event.preventDefault();
+      onPress?.(event);
+    },
+  };
+}
 
 /** A Pressable with the app's pressed and hover feedback. global.css draws the focus ring. */
 export function Touchable({ className, ...props }: TouchableProps) {
@@ -11,9 +31,10 @@ export function Touchable({ className, ...props }: TouchableProps) {
       role="button"
       className={clsx(
         'active:opacity-70',
-        !props.disabled && 'web:hover:brightness-110 web:transition',
+        !props.disabled && 'web:transition web:hover:brightness-110',
         className,
       )}
+      {...getSpaceKeyProps(props)}
       {...props}
     />
   );

@@ -41,7 +41,11 @@ export function RootNavigator() {
         return (
           <View className="flex-1 flex-row">
             {isDesktop && tabsRoute && (
-              <NavigationRail selectedTabName={getFocusedRouteNameFromRoute(tabsRoute) ?? 'Map'} />
+              <NavigationRail
+                selectedTabName={
+                  getFocusedRouteNameFromRoute(tabsRoute) ?? (state.index === 0 ? 'Map' : undefined)
+                }
+              />
             )}
             <View className="flex-1">{children}</View>
           </View>

@@ -12,7 +12,6 @@ export type StackParams = Pick<ScreenParams, StackName> & {
 };
 
 declare global {
-  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation's typing interface
   namespace ReactNavigation {
     // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- declaration merging
     interface RootParamList extends StackParams {}
