@@ -1,6 +1,6 @@
 import type { Schema } from '@/api/types';
 
-import type { ProjectDetail } from '../types';
+import type { ProjectChange, ProjectDetail } from '../types';
 
 export const PROJECT_ID = '00000000-0000-4000-8000-0000000000a1';
 
@@ -68,6 +68,20 @@ export function buildProjectDetail(overrides: Partial<ProjectDetail> = {}): Proj
     cameras: [],
     supervisor_ids: [],
     supervisors: [],
+    ...overrides,
+  };
+}
+
+type ChangeRecord = Omit<ProjectChange, 'kind' | 'old_value' | 'new_value'>;
+
+/** The fields that every kind of change has. */
+export function buildChangeRecord(overrides: Partial<ChangeRecord> = {}): ChangeRecord {
+  return {
+    id: '00000000-0000-4000-8000-0000000000c1',
+    date: '2027-06-15',
+    created_at: '2027-06-15T12:00:00Z',
+    reason: null,
+    author_name: null,
     ...overrides,
   };
 }
