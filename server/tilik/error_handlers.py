@@ -25,10 +25,17 @@ from tilik.errors import (
 
 logger = structlog.get_logger()
 
+
+def _describe_error(model: type[ErrorBody], description: str) -> dict[str, Any]:
+    # With "model", FastAPI would give the error the media type of a workbook or CSV route.
+    schema = {"$ref": f"#/components/schemas/{model.__name__}"}
+    return {"description": description, "content": {"application/json": {"schema": schema}}}
+
+
 ERROR_RESPONSES: dict[int | str, dict[str, Any]] = {
-    422: {"model": ValidationErrorBody, "description": "One or more fields are invalid."},
-    "4XX": {"model": ErrorBody, "description": "Refused. A 429 sets Retry-After."},
-    "5XX": {"model": ErrorBody, "description": "Failed. The request can be repeated."},
+    422: _describe_error(ValidationErrorBody, "One or more fields are invalid."),
+    "4XX": _describe_error(ErrorBody, "Refused. A 429 sets Retry-After."),
+    "5XX": _describe_error(ErrorBody, "Failed. The request can be repeated."),
 }
 MAX_REPORTED_FIELD_ERRORS = 50
 

@@ -4,6 +4,7 @@ from fastapi import APIRouter
 from sqlmodel import select
 
 from tilik.dependencies import TransactionDep
+from tilik.errors import ErrorBody, ValidationErrorBody
 from tilik.schemas import ResponseModel
 
 router = APIRouter(tags=["health"])
@@ -19,7 +20,8 @@ async def get_health() -> Health:
     return Health()
 
 
-@router.get("/ready")
+# These responses also put the two error schemas, which every route refers to, in the document.
+@router.get("/ready", responses={422: {"model": ValidationErrorBody}, 503: {"model": ErrorBody}})
 def get_readiness(transaction: TransactionDep) -> Health:
     transaction.session.exec(select(1))
     return Health()
