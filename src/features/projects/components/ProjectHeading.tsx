@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -5,6 +6,7 @@ import { View } from 'react-native';
 import { Pill } from '@/components/Pill';
 import { StatusPill } from '@/components/StatusPill';
 import { Text } from '@/components/Text';
+import { useIsDesktop } from '@/theme/useIsDesktop';
 
 import type { ProjectDetail } from '../types';
 
@@ -20,31 +22,40 @@ export function ProjectHeading({
 }) {
   const { t } = useTranslation(['projects', 'common']);
   const category = t(`common:category.${project.category}`);
+  const isDesktop = useIsDesktop();
   return (
-    <View className="gap-1.5 px-4 pb-0.5 pt-3.5">
-      <View className="flex-row flex-wrap items-center gap-1.5">
-        <Text variant="overline" maxFontSizeMultiplier={1.3} className="grow">
-          {project.district ? `${category} · ${project.district}` : category}
-        </Text>
-        {!project.published && <Pill label={t('unpublished')} icon="eye-off" />}
-        {project.problem_flag && project.status !== 'problematic' && (
-          <Pill label={t('flagged')} icon="flag" color="warning" />
-        )}
-        <StatusPill status={project.status} completedOnTarget={project.completed_on_target} />
-      </View>
-      <View className="flex-row items-center gap-6">
+    <View
+      className={clsx(
+        'flex-row items-center gap-6 px-4',
+        isDesktop ? 'pb-2 pt-6' : 'pb-0.5 pt-3.5',
+      )}
+    >
+      <View className="flex-1 gap-1.5">
+        <View className="flex-row flex-wrap items-center gap-1.5">
+          <Text
+            variant="overline"
+            maxFontSizeMultiplier={1.3}
+            className={clsx('mr-1.5', !isDesktop && 'grow')}
+          >
+            {project.district ? `${category} · ${project.district}` : category}
+          </Text>
+          {!project.published && <Pill label={t('unpublished')} icon="eye-off" />}
+          {project.problem_flag && project.status !== 'problematic' && (
+            <Pill label={t('flagged')} icon="flag" color="warning" />
+          )}
+          <StatusPill status={project.status} completedOnTarget={project.completed_on_target} />
+        </View>
         <Text
           role="heading"
           variant={project.name.length > MAX_HEADING_NAME_LENGTH ? 'heading' : 'title'}
           weight="extrabold"
           numberOfLines={3}
           maxFontSizeMultiplier={1.1}
-          className="flex-1"
         >
           {project.name}
         </Text>
-        {action}
       </View>
+      {action}
     </View>
   );
 }

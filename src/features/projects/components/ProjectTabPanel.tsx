@@ -1,6 +1,7 @@
 import type { ComponentProps } from 'react';
 import { ScrollView } from 'react-native';
 
+import { CamerasTab } from '@/features/cameras/components/CamerasTab';
 import { MediaTab } from '@/features/media/components/MediaTab';
 
 import type { ProjectTab } from '../screens';
@@ -22,6 +23,7 @@ export function ProjectTabPanel({
   refreshControl,
 }: ProjectTabPanelProps) {
   if (tab === 'media') return <MediaTab project={project} />;
+  if (tab === 'cctv') return <CamerasTab project={project} />;
 
   return (
     <ScrollView

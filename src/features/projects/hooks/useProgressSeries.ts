@@ -30,7 +30,7 @@ export function useProgressSeries(project: ProjectDetail, readings: ChartReading
     series.push({
       kind: 'original',
       label: t('chart.originalPlan'),
-      color: colors.foreground,
+      color: colors.muted,
       points: toChartPoints(project.original_schedule),
     });
   }

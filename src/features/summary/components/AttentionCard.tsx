@@ -35,11 +35,14 @@ function formatItemValue({ indicator, value }: AttentionItem, t: TFunction<'summ
   return formatDeviation(value);
 }
 
-export function AttentionCard({ year }: { year: number }) {
+export function AttentionCard() {
   const { t } = useTranslation('summary');
-  const query = useAttentionQuery(year);
+  const query = useAttentionQuery();
   return (
     <SectionCard title={t('attention.title')}>
+      <Text variant="caption" color="muted" className="-mt-2.5">
+        {t('attention.scope')}
+      </Text>
       <QueryState query={query} skeleton={<Skeleton className="h-32 w-full" />}>
         {(items) =>
           items.length === 0 ? (

@@ -53,7 +53,7 @@ export function SummaryCards({ summary }: { summary: Schema<'YearSummary'> }) {
     />
   );
 
-  // The category card takes the place of the attention list, which keeps the columns balanced.
+  // With no attention list, the category card goes left to keep the columns balanced.
   return (
     <Columns
       left={
@@ -63,7 +63,7 @@ export function SummaryCards({ summary }: { summary: Schema<'YearSummary'> }) {
             counts={totals.status_counts}
             onPressStatus={(status) => openList({ status })}
           />
-          {isStaff ? <AttentionCard year={year} /> : categoryCard}
+          {isStaff ? <AttentionCard /> : categoryCard}
         </>
       }
       right={

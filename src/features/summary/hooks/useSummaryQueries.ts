@@ -12,10 +12,10 @@ export function useSummaryQuery(year: number | undefined) {
   });
 }
 
-export function useAttentionQuery(year: number) {
+export function useAttentionQuery() {
   return useQuery({
-    queryKey: ['summary', 'attention', year],
-    queryFn: () => fetchAttentionItems(year),
+    queryKey: ['summary', 'attention'],
+    queryFn: fetchAttentionItems,
     meta: { persist: true },
   });
 }

@@ -18,6 +18,7 @@ export const en = {
   showMore: 'Show {{count}} more',
   attention: {
     title: 'Needs attention',
+    scope: 'Unfinished projects of every year',
     empty: 'No project needs attention.',
     inDays_one: 'in {{count}} day',
     inDays_other: 'in {{count}} days',

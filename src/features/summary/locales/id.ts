@@ -22,6 +22,7 @@ export const id: Translation<typeof en> = {
   showMore: 'Lihat {{count}} lainnya',
   attention: {
     title: 'Perlu Perhatian',
+    scope: 'Proyek yang belum selesai, dari semua tahun',
     empty: 'Tidak ada proyek yang perlu perhatian.',
     inDays_one: '{{count}} hari lagi',
     inDays_other: '{{count}} hari lagi',

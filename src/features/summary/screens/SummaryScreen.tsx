@@ -30,7 +30,7 @@ export function SummaryScreen() {
       title={year ? t('titleWithYear', { year }) : t('title')}
       actions={year ? <ExportButton kind="projects" year={year} /> : null}
     >
-      <View className="pt-2">
+      <View className="py-1.5">
         {hasOtherYears && (
           <ChipRow>
             {years.map((option) => (
@@ -49,7 +49,7 @@ export function SummaryScreen() {
           <ScrollView
             key={data.year}
             refreshControl={refreshControl}
-            contentContainerClassName="grow px-4 pb-4 pt-2"
+            contentContainerClassName="grow px-4 pb-4 pt-1"
           >
             <SummaryCards summary={data} />
           </ScrollView>

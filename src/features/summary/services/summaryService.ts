@@ -6,9 +6,7 @@ export async function fetchSummary(year: number | undefined): Promise<Schema<'Ye
   return (await apiClient.get<Schema<'YearSummary'>>('/summary', { params: { year } })).data;
 }
 
-export async function fetchAttentionItems(year: number): Promise<Schema<'AttentionItem'>[]> {
-  const response = await apiClient.get<Schema<'AttentionList'>>('/summary/attention', {
-    params: { year },
-  });
-  return response.data.items;
+/** Covers every year: last year's unfinished contracts are often the most urgent. */
+export async function fetchAttentionItems(): Promise<Schema<'AttentionItem'>[]> {
+  return (await apiClient.get<Schema<'AttentionList'>>('/summary/attention')).data.items;
 }

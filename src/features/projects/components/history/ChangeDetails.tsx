@@ -82,7 +82,7 @@ function ScheduleChange({ change }: { change: Schema<'ScheduleChange'> }) {
           label={t(isExpanded ? 'history.hidePlans' : 'history.comparePlans')}
           aria-expanded={isExpanded}
           onPress={() => setIsExpanded(!isExpanded)}
-          className="-my-2"
+          className="-mx-1 -my-2"
         />
       </View>
       {isExpanded && (

@@ -41,6 +41,8 @@ export function ProgressChartCard({ project }: { project: ProjectDetail }) {
   const dates = [...readings.map(({ date }) => date), ...(isTodayOnAxis ? [today] : [])];
   const cursor = {
     ...reading,
+    // The actual line ends at the last update, which can be before today.
+    actualPct: selectedReading?.actualPct,
     label: selectedReading ? formatDate(reading.date) : t('chart.today'),
     actualColor: colors[statusStyles[status].color],
   };
