@@ -1,6 +1,6 @@
 import pytest
-from sqlalchemy import event
 
+from tests.support.queries import count_queries
 from tests.support.reports import get_ids, list_triage, set_report_status
 from tilik.reports import triage
 
@@ -73,18 +73,9 @@ def test_most_affected_come_first_and_ties_newest_first(add_report, admin, query
 
 
 def test_query_count_does_not_grow_with_the_page(reports, admin, engine):
-    def count_queries(limit):
-        statements = []
+    small_page_count = count_queries(engine, lambda: list_triage(admin, limit=1))
 
-        def record_statement(_connection, _cursor, statement, *_):
-            statements.append(statement)
-
-        event.listen(engine, "before_cursor_execute", record_statement)
-        list_triage(admin, limit=limit)
-        event.remove(engine, "before_cursor_execute", record_statement)
-        return len(statements)
-
-    assert count_queries(3) == count_queries(1)
+    assert count_queries(engine, lambda: list_triage(admin, limit=3)) == small_page_count
 
 
 def test_map_has_a_pin_for_each_match(reports, admin):

@@ -2,9 +2,10 @@
 
 from typing import Any, NamedTuple
 
-from sqlalchemy import ColumnElement, Select
+from sqlalchemy import ColumnElement
 from sqlalchemy.orm import aliased
 from sqlmodel import Session, and_, col, or_, select, true
+from sqlmodel.sql.expression import Select
 
 from tilik.reports.models import Report, SearchTerm
 from tilik.reports.schemas import ReportPin, TriageFilters, TriageMap, TriageRequest, TriageSort
@@ -12,6 +13,9 @@ from tilik.reports.search import sort_by_frequency
 from tilik.reports.terms import extract_query_terms
 
 MAX_PIN_COUNT = 2000
+
+# Selects the columns of a SortKey.
+KeySelect = Select[int, int]
 
 
 class SortKey(NamedTuple):
@@ -21,7 +25,7 @@ class SortKey(NamedTuple):
 
 def fetch_triage_page(session: Session, request: TriageRequest) -> tuple[list[Report], str | None]:
     """Return one page of primary reports, and the next cursor."""
-    after = SortKey(*map(int, request.cursor.split("_"))) if request.cursor else None
+    after = SortKey._make(map(int, request.cursor.split("_"))) if request.cursor else None
     keys = _find_matches(session, request, after, request.limit + 1)
     page_keys = keys[: request.limit]
     statement = select(Report).where(_has_ticket_in(page_keys))
@@ -51,20 +55,19 @@ def _find_matches(
     terms = sort_by_frequency(session, extract_query_terms(filters.q))
     if filters.q and not terms:
         return []
-    statements = _build_ordered_statements(filters, terms, after)
     keys: list[SortKey] = []
-    for statement in statements:
+    for statement in _build_ordered_statements(filters, terms, after):
         if len(keys) < limit:
             # The optimizer ignores LIMIT when it orders joins, and would sort every match.
             joined_in_order = statement.prefix_with("STRAIGHT_JOIN", dialect="mysql")
             rows = session.connection().execute(joined_in_order.limit(limit - len(keys)))
-            keys += [SortKey(*row) for row in rows]
+            keys += map(SortKey._make, rows)
     return keys
 
 
 def _build_ordered_statements(
     filters: TriageFilters, terms: list[str], after: SortKey | None
-) -> list[Select[Any]]:
+) -> list[KeySelect]:
     """Return the statements whose rows, concatenated, are the matches in sort order."""
     affected_count = col(Report.affected_count)
     if filters.sort != TriageSort.AFFECTED:
@@ -78,7 +81,7 @@ def _build_ordered_statements(
     ]
 
 
-def _select_by_age(filters: TriageFilters, terms: list[str], after: SortKey | None) -> Select[Any]:
+def _select_by_age(filters: TriageFilters, terms: list[str], after: SortKey | None) -> KeySelect:
     statement = _select_filtered(filters)
     ticket = col(Report.ticket_number)
     if terms:
@@ -95,7 +98,7 @@ def _select_by_age(filters: TriageFilters, terms: list[str], after: SortKey | No
 
 def _select_by_affected_count(
     filters: TriageFilters, terms: list[str], after: SortKey | None
-) -> Select[Any]:
+) -> KeySelect:
     affected_count, ticket = col(Report.affected_count), col(Report.ticket_number)
     statement = _join_terms(_select_filtered(filters).select_from(Report), terms, ticket)
     if after:
@@ -104,7 +107,7 @@ def _select_by_affected_count(
     return statement.order_by(affected_count.desc(), ticket.desc())
 
 
-def _select_filtered(filters: TriageFilters) -> Select[Any]:
+def _select_filtered(filters: TriageFilters) -> KeySelect:
     statement = select(Report.affected_count, Report.ticket_number)
     if filters.status == "open":
         statement = statement.where(col(Report.is_open) == true())
@@ -117,7 +120,7 @@ def _select_filtered(filters: TriageFilters) -> Select[Any]:
     return statement
 
 
-def _join_terms(statement: Select[Any], terms: list[str], ticket: Any) -> Select[Any]:
+def _join_terms(statement: KeySelect, terms: list[str], ticket: Any) -> KeySelect:
     for term in terms:
         entry = aliased(SearchTerm)
         statement = statement.join(entry, and_(entry.term == term, entry.ticket_number == ticket))

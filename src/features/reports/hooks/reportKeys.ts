@@ -1,0 +1,11 @@
+import type { TriageFilters } from '../types';
+
+/** The outbox invalidates `all` when it delivers a report. */
+export const reportKeys = {
+  all: ['reports'],
+  lists: ['reports', 'list'],
+  own: ['reports', 'list', 'own'],
+  triage: (filters: TriageFilters) => ['reports', 'list', 'triage', filters],
+  map: (filters: TriageFilters) => ['reports', 'map', filters],
+  detail: (reportId: string) => ['reports', 'detail', reportId],
+} as const;
