@@ -23,6 +23,7 @@ def match_fields(*headers):
         ("Realisasi Keuangan", "disbursed"),
         ("Realisasi Fisik ( % )", "actual_pct"),
         ("actual_pct", "actual_pct"),
+        ("Realisasi Fisik s.d. Minggu Ini", "actual_pct"),
         ("No. Kontrak", "contract_number"),
         ("Tgl Mulai", "start_date"),
         ("Tanggal Selesai", "end_date"),
@@ -48,12 +49,27 @@ def test_header_is_matched(header, expected):
         "Realisasi Keuangan (%)",
         "Realisasi Fisik Bulan Lalu",
         "Masa Pelaksanaan (Bulan)",
+        "Realisasi Fisik Minggu Ini",
         "Tanggal Kontrak",
         "No",
     ],
 )
 def test_similar_header_with_another_meaning_is_not_matched(header):
     assert match_fields(header) == [None]
+
+
+@pytest.mark.parametrize(
+    ("path", "expected"),
+    [
+        (("Progress Fisik (%)", "Realisasi"), "actual_pct"),
+        (("Progress Fisik (%)", "Rencana"), None),
+        (("Waktu Pelaksanaan", "Mulai"), "start_date"),
+        (("Penyedia", "Nama"), "contractor"),
+        (("Penyedia", "Alamat"), None),
+    ],
+)
+def test_subheader_is_matched_with_its_group(path, expected):
+    assert match_columns([path])[0].field == expected
 
 
 def test_specific_header_wins_over_a_general_one():

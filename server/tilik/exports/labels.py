@@ -1,6 +1,9 @@
 """The words that workbooks use, in both languages."""
 
+import datetime as dt
 from typing import Literal, NamedTuple
+
+from babel.dates import format_date
 
 Language = Literal["id", "en"]
 
@@ -58,10 +61,8 @@ PROJECT_STATUS_LABELS = {
     "completed": Text("Completed", "Selesai"),
 }
 
-REPORT_STATUS_LABELS = {
-    "submitted": Text("Submitted", "Terkirim"),
-    "in_review": Text("In review", "Diverifikasi"),
-    "in_progress": Text("In progress", "Ditindaklanjuti"),
-    "resolved": Text("Resolved", "Selesai"),
-    "rejected": Text("Rejected", "Ditolak"),
-}
+AS_OF = Text("As of {}", "Keadaan per {}")
+
+
+def describe_as_of(today: dt.date, language: Language) -> str:
+    return AS_OF.translate(language).format(format_date(today, "d MMMM y", language))

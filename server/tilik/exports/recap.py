@@ -4,14 +4,13 @@ import datetime as dt
 from collections.abc import Sequence
 from decimal import Decimal
 
-from babel.dates import format_date
-
 from tilik.exports.labels import (
     CATEGORY_LABELS,
     FIELD_LABELS,
     PROJECT_STATUS_LABELS,
     Language,
     Text,
+    describe_as_of,
 )
 from tilik.exports.workbook import (
     DATE,
@@ -29,7 +28,6 @@ from tilik.summary.totals import calculate_totals
 
 SHEET_NAME = Text("Recap", "Rekap")
 TITLE = Text("Project progress recap", "Rekapitulasi Kemajuan Paket Pekerjaan")
-AS_OF = Text("As of {}", "Keadaan per {}")
 TOTAL = Text("Total (weighted by contract value)", "Jumlah (tertimbang nilai kontrak)")
 
 LABELS = FIELD_LABELS | {
@@ -76,7 +74,7 @@ def write_recap(
     publisher_name: str,
     language: Language,
 ) -> bytes:
-    period = AS_OF.translate(language).format(format_date(today, "d MMMM y", language))
+    period = describe_as_of(today, language)
     if year:
         period = f"{FIELD_LABELS['budget_year'].translate(language)} {year} · {period}"
     columns = [

@@ -1,11 +1,13 @@
 from fastapi import APIRouter, Request
 from fastapi.concurrency import run_in_threadpool
 
-from tilik.accounts.dependencies import DetachedProfileDep, check_role
+from tilik.accounts.dependencies import DetachedProfileDep, StaffDep, check_role
 from tilik.accounts.models import Role
-from tilik.dependencies import ServicesDep
+from tilik.dependencies import ServicesDep, TransactionDep
 from tilik.exports.labels import Language
+from tilik.exports.publisher import get_publisher_name
 from tilik.exports.recap import write_recap
+from tilik.exports.reports import write_reports
 from tilik.exports.responses import WorkbookResponse
 from tilik.projects.catalog import get_catalog
 from tilik.schemas import Year
@@ -25,8 +27,16 @@ async def export_recap(
     check_role(profile, Role.SUPERVISOR, Role.ADMIN)
     state = await get_catalog(request).get_state()
     projects = [item for item in state.list_snapshots(is_staff=True) if year in (None, item.year)]
-    publisher_name = f"{services.settings.department_name} {services.region.name}"
     content = await run_in_threadpool(
-        write_recap, projects, year, state.today, publisher_name, language
+        write_recap, projects, year, state.today, get_publisher_name(services), language
     )
     return WorkbookResponse.attach(content, f"recap-{state.today}.xlsx")
+
+
+@router.get("/reports.xlsx", response_class=WorkbookResponse)
+def export_reports(
+    _staff: StaffDep, transaction: TransactionDep, language: Language = "id"
+) -> WorkbookResponse:
+    """Export every citizen report, newest first, without its author."""
+    content = write_reports(transaction, get_publisher_name(transaction.services), language)
+    return WorkbookResponse.attach(content, f"reports-{transaction.today}.xlsx")

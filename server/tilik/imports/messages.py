@@ -64,7 +64,7 @@ MESSAGES = {
     ),
     # Matching
     "year_required": Text(
-        "is needed to find the project. Give one value for all rows.",
+        "needed to find the project. Give one value for all rows.",
         "diperlukan untuk menemukan paket. Isi satu nilai untuk semua baris.",
     ),
     "several_matches": Text(
@@ -73,25 +73,25 @@ MESSAGES = {
     ),
     "duplicate_row": Text("repeats row {row_number}.", "sama dengan baris {row_number}."),
     # The project and progress rules
-    "required": Text("is required for a new project.", "wajib diisi untuk paket baru."),
+    "required": Text("required for a new project.", "wajib diisi untuk paket baru."),
     "too_short": Text("needs at least {limit} characters.", "minimal {limit} karakter."),
-    "too_long": Text("is longer than {limit} characters.", "lebih dari {limit} karakter."),
-    "too_small": Text("is below {limit}.", "kurang dari {limit}."),
-    "too_large": Text("is above {limit}.", "lebih dari {limit}."),
+    "too_long": Text("longer than {limit} characters.", "lebih dari {limit} karakter."),
+    "too_small": Text("below {limit}.", "kurang dari {limit}."),
+    "too_large": Text("above {limit}.", "lebih dari {limit}."),
     "exceeds_budget_ceiling": Text("exceeds the budget ceiling.", "melebihi pagu anggaran."),
     "exceeds_contract_value": Text("exceeds the contract value.", "melebihi nilai kontrak."),
     "not_after_start_date": Text("must be after the start date.", "harus setelah tanggal mulai."),
-    "before_start_date": Text("is before the start date.", "mendahului tanggal mulai."),
-    "date_in_future": Text("is in the future.", "melewati hari ini."),
+    "before_start_date": Text("before the start date.", "mendahului tanggal mulai."),
+    "date_in_future": Text("in the future.", "melewati hari ini."),
     "decrease_needs_note": Text(
-        "is lower than before, which needs a progress note of at least {limit} characters.",
+        "lower than before, which needs a progress note of at least {limit} characters.",
         "lebih rendah dari sebelumnya, sehingga perlu uraian kemajuan minimal {limit} karakter.",
     ),
     "already_completed": Text("was already 100% earlier.", "sudah 100% sebelumnya."),
     # Warnings
     "rounded": Text("“{text}” is rounded to whole rupiah.", "“{text}” dibulatkan ke rupiah penuh."),
     "possible_fraction": Text(
-        "is read as {text}%. If the column holds fractions, format it as a percentage.",
+        "read as {text}%. If the column holds fractions, format it as a percentage.",
         "dibaca {text}%. Jika kolom berisi pecahan, ubah formatnya menjadi persen.",
     ),
     "approximate_location": Text(
@@ -102,11 +102,11 @@ MESSAGES = {
         "titik berada {distance_km} km di luar {region}.",
     ),
     "name_shortened": Text(
-        "is shortened to {limit} characters. The full text is kept in the description.",
+        "shortened to {limit} characters. The full text is kept in the description.",
         "dipersingkat menjadi {limit} karakter. Teks lengkap disimpan di deskripsi.",
     ),
     "category_from_name": Text(
-        "is blank, so it is taken from the project name.", "kosong, jadi diambil dari nama paket."
+        "blank, so it is taken from the project name.", "kosong, jadi diambil dari nama paket."
     ),
     "duration_mismatch": Text(
         "the dates span {day_count} days. The end date is used.",
@@ -123,12 +123,12 @@ MESSAGES = {
         "progres terbaru {pct}% per {date} tetap berlaku. Angka ini hanya masuk riwayat.",
     ),
     "completion_date_unknown": Text(
-        "is not given, so the work counts as completed late, on {date}. Choose the real date.",
+        "not given, so the work counts as completed late, on {date}. Choose the real date.",
         "tidak ada, sehingga pekerjaan dianggap selesai terlambat pada {date}. "
         "Pilih tanggal sebenarnya.",
     ),
 }
-INVALID_VALUE = Text("is not valid.", "tidak sah.")
+INVALID_VALUE = Text("not valid.", "tidak sah.")
 SCHEDULE_CONFLICT = Text(
     "The project's own schedule does not fit these dates. Change both in the project editor.",
     "Jadwal khusus paket ini tidak sesuai dengan tanggal baru. Ubah keduanya di penyunting paket.",

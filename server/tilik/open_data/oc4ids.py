@@ -11,6 +11,7 @@ from pydantic_core import to_json
 from sqlalchemy import select
 from sqlmodel import col
 
+from tilik.exports.publisher import get_publisher_name
 from tilik.projects.models import ProgressUpdate, Project, ProjectCategory
 from tilik.projects.rules import ProjectStatus
 from tilik.projects.snapshots import ProjectSnapshot
@@ -32,10 +33,7 @@ SECTORS = {
 def write_package(transaction: Transaction, projects: Sequence[ProjectSnapshot]) -> bytes:
     services = transaction.services
     progress = _load_progress(transaction)
-    authority = {
-        "id": "department",
-        "name": f"{services.settings.department_name} {services.region.name}",
-    }
+    authority = {"id": "department", "name": get_publisher_name(services)}
     package = {
         "uri": f"{services.settings.public_url.rstrip('/')}/open-data/oc4ids.json",
         "version": "0.9",

@@ -2,6 +2,7 @@ import { lazyScreen, type ScreenDefinitions } from '@/navigation/screenDefinitio
 
 export type ImportsParams = {
   Import: undefined;
+  BulkActions: undefined;
 };
 
 export const importsScreens: ScreenDefinitions<ImportsParams> = {
@@ -9,5 +10,10 @@ export const importsScreens: ScreenDefinitions<ImportsParams> = {
     path: 'import',
     access: 'admin',
     component: lazyScreen(() => import('./screens/ImportScreen'), 'ImportScreen'),
+  },
+  BulkActions: {
+    path: 'import/bulk',
+    access: 'admin',
+    component: lazyScreen(() => import('./screens/BulkActionsScreen'), 'BulkActionsScreen'),
   },
 };

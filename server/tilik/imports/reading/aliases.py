@@ -14,7 +14,7 @@ HEADER_ALIASES: dict[ImportField, str] = {
     ImportField.CONTRACTOR: (
         "penyedia, penyedia jasa, nama penyedia, nama penyedia jasa, rekanan, nama rekanan, "
         "kontraktor, kontraktor pelaksana, contractor name, nama perusahaan, pelaksana, "
-        "pemenang, nama pemenang, supplier, vendor"
+        "penyedia nama, penyedia jasa nama, pemenang, nama pemenang, supplier, vendor"
     ),
     ImportField.CONTRACT_NUMBER: "nomor kontrak, kontrak nomor, contract nomor, nomor spk",
     ImportField.BUDGET_YEAR: "tahun anggaran, ta, fiscal year, tahun, year",
@@ -45,7 +45,8 @@ HEADER_ALIASES: dict[ImportField, str] = {
     ),
     ImportField.ACTUAL_PCT: (
         "realisasi fisik, progres fisik, kemajuan fisik, fisik realisasi, progres realisasi, "
-        "physical progress, actual progress, actual, progres, progress, fisik"
+        "progres fisik realisasi, kemajuan fisik realisasi, physical progress, actual progress, "
+        "actual, progres, fisik"
     ),
     ImportField.PHYSICAL_NOTE: (
         "uraian kemajuan, catatan fisik, catatan progres, keterangan fisik, progress note"
@@ -71,6 +72,7 @@ ABBREVIATIONS = {
     "real": "realisasi",
     "thn": "tahun",
     "phisik": "fisik",
+    "progress": "progres",
 }
 
 # A header with one of these words holds an estimate, a plan, an earlier period or another

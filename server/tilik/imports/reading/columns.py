@@ -21,6 +21,11 @@ UNIT_WORDS = frozenset(
 )
 PERCENT_UNIT_PATTERN = re.compile(r"%|\b(?:persen|persentase|percent|pct)\b")
 NON_DAY_UNIT_PATTERN = re.compile(r"\b(?:bulan|minggu|kerja|months?|weeks?|working)\b")
+CONTRACTOR_PATTERN = re.compile(r"\b(?:penyedia|rekanan|kontraktor|contractor)\b")
+# Remarks in parentheses, and "up to this week", which marks a cumulative figure.
+REMARK_PATTERN = re.compile(
+    r"\(.*?\)|\b(?:s ?[./]? ?d\.?|sampai dengan) (?:bulan|minggu|saat) ini", re.IGNORECASE
+)
 MAX_HEADER_LENGTH = 200
 MIN_SIMILARITY = 90
 MIN_FUZZY_LENGTH = 8
@@ -85,6 +90,13 @@ ALIAS_INDEX = {
     for rank, alias in enumerate([*aliases.split(","), field.value])
 }
 
+HEADER_WORDS = frozenset(_split_words(" ".join([*HEADER_ALIASES.values(), *ImportField])))
+
+
+def has_header_word(text: str) -> bool:
+    """A quick test that spares most rows the matching of every column."""
+    return not HEADER_WORDS.isdisjoint(_split_words(text)) or _create_key(text) in ALIAS_INDEX
+
 
 @lru_cache(maxsize=4096)
 def _match_header(path: HeaderPath) -> tuple[ImportField, int] | None:
@@ -99,6 +111,8 @@ def _match_header(path: HeaderPath) -> tuple[ImportField, int] | None:
         return None
     if match[0] is ImportField.ACTUAL_PCT and "rp" in _split_words(text):
         return None
+    if match[0] in (ImportField.ADDRESS, ImportField.NAME) and CONTRACTOR_PATTERN.search(text):
+        return None
     if match[0] is ImportField.DURATION_DAYS and NON_DAY_UNIT_PATTERN.search(text):
         return None
     return match
@@ -109,8 +123,8 @@ def _look_up_alias(path: HeaderPath) -> tuple[ImportField, int] | None:
     if key in ALIAS_INDEX:
         return ALIAS_INDEX[key]
 
-    # Without remarks in parentheses, then without the group headers above it.
-    parts = [re.sub(r"\(.*?\)", " ", part) for part in path]
+    # Without remarks, then without the group headers above it.
+    parts = [REMARK_PATTERN.sub(" ", part) for part in path]
     for start in range(len(parts)):
         if match := ALIAS_INDEX.get(_create_key(" ".join(parts[start:]))):
             return match[0], match[1] + PARTIAL_PENALTY

@@ -90,7 +90,8 @@ def _read_csv_rows(text: str) -> Iterator[Row]:
         # Otherwise an unclosed quote would swallow the rest of the file as one cell.
         records = create_reader(max(CSV_DELIMITERS, key=count_labels), strict=True)
         yield from _number_rows(
-            [_convert_text(cell) for cell in cells[:MAX_COLUMN_COUNT]] for cells in records
+            list(map(_convert_text, cells[:MAX_COLUMN_COUNT])) if any(cells) else []
+            for cells in records
         )
     except csv.Error as error:
         raise FileError("malformed_csv", f"file is not valid CSV: {error}") from error
@@ -98,7 +99,7 @@ def _read_csv_rows(text: str) -> Iterator[Row]:
 
 def _convert_text(text: str) -> str:
     # A leading apostrophe is how CSV exports keep text from being run as a formula.
-    return re.sub(r"^'(?=[=+@-])", "", text.strip())
+    return text[1:].strip() if text.startswith(("'=", "'+", "'-", "'@")) else text.strip()
 
 
 def _read_workbook(content: bytes) -> list[Sheet]:
@@ -156,5 +157,7 @@ def _is_percent_format(number_format: str) -> bool:
 
 def _number_rows(records: Iterable[list[Cell]]) -> Iterator[Row]:
     for number, cells in enumerate(records, start=1):
-        if any(cell != "" for cell in cells):
+        if number > EXCEL_ROW_COUNT:
+            raise FileError("too_many_rows", f"file has more than {EXCEL_ROW_COUNT} lines")
+        if cells.count("") < len(cells):
             yield Row(number, cells)

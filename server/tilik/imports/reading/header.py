@@ -7,7 +7,13 @@ from dataclasses import dataclass
 from tilik.imports.fields import ImportField
 from tilik.imports.parsing.cells import format_cell
 from tilik.imports.parsing.text import parse_line
-from tilik.imports.reading.columns import Column, HeaderPath, find_multiplier, match_columns
+from tilik.imports.reading.columns import (
+    Column,
+    HeaderPath,
+    find_multiplier,
+    has_header_word,
+    match_columns,
+)
 from tilik.imports.reading.files import Row
 
 HEADER_SEARCH_ROW_COUNT = 40
@@ -34,11 +40,16 @@ def find_header(rows: Sequence[Row]) -> Header | None:
     """Return the run of up to three rows that names the most fields, or None."""
     rows = rows[:HEADER_SEARCH_ROW_COUNT]
     best_start, best_end, best_count = 0, 0, MIN_MATCHED_FIELD_COUNT - 1
+    starts = [
+        start
+        for start, row in enumerate(rows)
+        if any(isinstance(cell, str) and has_header_word(cell) for cell in filter(None, row.cells))
+    ]
     # Shorter runs come first, so that a title or a data row joins only if it adds a match.
     for depth in range(1, MAX_HEADER_DEPTH + 1):
-        for start in range(len(rows) - depth + 1):
+        for start in starts:
             run = rows[start : start + depth]
-            if depth > 1 and not all(map(_is_label_row, run)):
+            if len(run) < depth or (depth > 1 and not all(map(_is_label_row, run))):
                 continue
             field_count = _count_fields(run)
             if field_count > best_count:

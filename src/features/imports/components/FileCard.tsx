@@ -46,7 +46,11 @@ export function FileCard({ file, preview, options, onChangeOptions, onChooseFile
       </View>
       <View className="flex-row flex-wrap gap-3">
         {preview.sheet_names.length > 1 && (
-          <Field label={t('file.sheet')} hint={t('file.sheetHint')} className="grow basis-64">
+          <Field
+            label={t('file.sheet')}
+            hint={t('file.sheetHint')}
+            className="grow basis-64 md:max-w-sm"
+          >
             <Select
               label={t('file.sheet')}
               options={preview.sheet_names.map((name) => ({ value: name, label: name }))}
@@ -55,7 +59,11 @@ export function FileCard({ file, preview, options, onChangeOptions, onChooseFile
             />
           </Field>
         )}
-        <Field label={t('file.asOfDate')} hint={t('file.asOfHint')} className="grow basis-64">
+        <Field
+          label={t('file.asOfDate')}
+          hint={t('file.asOfHint')}
+          className="grow basis-64 md:max-w-sm"
+        >
           <OptionDateInput
             label={t('file.asOfDate')}
             value={options.as_of_date ?? preview.options.as_of_date ?? ''}

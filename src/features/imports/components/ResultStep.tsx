@@ -9,8 +9,7 @@ import { Text } from '@/components/Text';
 import { useOpenTab } from '@/navigation/hooks';
 
 import type { ImportOptions, ImportResult, PickedFile } from '../types';
-import { AssignRow } from './AssignRow';
-import { PublishRow } from './PublishRow';
+import { NewProjectActions } from './NewProjectActions';
 import { RefusedRowsDownload } from './RefusedRowsDownload';
 import { RowCounts } from './RowCounts';
 
@@ -45,12 +44,7 @@ export function ResultStep({ file, outcome: { result, options }, onChooseFile }:
           unchanged={result.unchanged_count}
           refuse={result.refused_count}
         />
-        {createdIds.length > 0 && (
-          <SettingsGroup title={t('result.newProjects')}>
-            <PublishRow projectIds={createdIds} />
-            <AssignRow projectIds={createdIds} />
-          </SettingsGroup>
-        )}
+        {createdIds.length > 0 && <NewProjectActions projectIds={createdIds} />}
         <SettingsGroup>
           {result.refused_count > 0 && <RefusedRowsDownload file={file} options={options} />}
           <SettingsRow

@@ -103,7 +103,7 @@ function NewValues({ row }: { row: ImportRow }) {
 
 function ChangedValues({ row }: { row: ImportRow }) {
   const { t } = useTranslation('imports');
-  return row.changed_fields.map((field) => {
+  const changes = row.changed_fields.map((field) => {
     const label = t(`fields.${field}`);
     const oldValue = formatValue(field, row.old_values);
     const newValue = formatValue(field, row.values);
@@ -113,6 +113,7 @@ function ChangedValues({ row }: { row: ImportRow }) {
         accessible
         role="group"
         aria-label={t('row.change', { label, oldValue, newValue })}
+        className="w-full md:w-1/2 md:pr-2"
       >
         <Text variant="small" color="muted">
           {label}
@@ -129,6 +130,7 @@ function ChangedValues({ row }: { row: ImportRow }) {
       </View>
     );
   });
+  return changes.length > 0 && <View className="flex-row flex-wrap gap-y-2">{changes}</View>;
 }
 
 function Problem({ message, isError = false }: { message: string; isError?: boolean }) {

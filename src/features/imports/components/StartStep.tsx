@@ -11,6 +11,7 @@ import { Text } from '@/components/Text';
 import { DownloadRow } from '@/features/exports/components/DownloadRow';
 
 import { downloadTemplate } from '../services/importService';
+import { BulkActionsRow } from './BulkActionsRow';
 
 const STEPS = [
   { name: 'choose', icon: 'document-text-outline' },
@@ -53,6 +54,7 @@ export function StartStep({ onChooseFile }: { onChooseFile: () => void }) {
             description={t('template.description')}
             download={downloadTemplate}
           />
+          <BulkActionsRow />
         </SettingsGroup>
       </ScrollView>
     </Screen>
