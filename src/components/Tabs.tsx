@@ -27,7 +27,7 @@ export function Tabs<Value extends string>({ options, value, onChange }: TabsPro
   return (
     <View className="border-b border-border bg-background">
       <ScrollView ref={scrollViewRef} horizontal showsHorizontalScrollIndicator={false}>
-        <View role="tablist" className="flex-row px-1.5">
+        <View role="tablist" className="flex-row px-2">
           {options.map((option) => {
             const isSelected = option.value === value;
             return (
@@ -39,7 +39,7 @@ export function Tabs<Value extends string>({ options, value, onChange }: TabsPro
                 onLayout={({ nativeEvent: { layout } }) =>
                   setTabOffsets((offsets) => ({ ...offsets, [option.value]: layout.x }))
                 }
-                className="px-2.5"
+                className="px-2"
               >
                 <View
                   className={clsx(
