@@ -1,4 +1,7 @@
 // Builds dist/sw.js, the service worker that lets the web version start with no network.
+
+const { version: mapLibreVersion } = require('maplibre-gl/package.json');
+
 module.exports = {
   globDirectory: 'dist',
   globPatterns: ['**/*.{html,js,mjs,css,ttf,png,svg,ico,json,geojson}'],
@@ -6,6 +9,8 @@ module.exports = {
   maximumFileSizeToCacheInBytes: 8 * 1024 * 1024,
   // These names hold a content hash, so the copy in the HTTP cache is good.
   dontCacheBustURLsMatching: /[.-][0-9a-f]{32}[.@]/,
+  // MapLibreSurface asks for its worker by version, and a stored file matches only its exact URL.
+  modifyURLPrefix: { 'maplibre-gl-worker.mjs': `maplibre-gl-worker.mjs?v=${mapLibreVersion}` },
   swDest: 'dist/sw.js',
   inlineWorkboxRuntime: true,
   sourcemap: false,
