@@ -49,8 +49,10 @@ def test_budget_year_outranks_the_start_date(create_project, viewer):
     assert viewer.get("/summary?year=2027").json()["totals"]["project_count"] == 0
 
 
-def test_default_year_is_the_latest_with_projects(create_project, viewer):
+def test_default_year_has_the_most_unfinished_projects(create_project, viewer):
     create_project(budget_year=2026)
+    create_project(budget_year=2027, actual_pct=100)
+    create_project(budget_year=2028)
 
     assert viewer.get("/summary").json()["year"] == 2026
 

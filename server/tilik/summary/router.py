@@ -18,7 +18,10 @@ router = APIRouter(prefix="/summary", tags=["summary"])
 
 @router.get("", response_model=YearSummary, openapi_extra=OPTIONAL_BEARER)
 async def get_summary(request: Request, year: Year | None = None) -> Response:
-    """Sum the projects of one year that `GET /projects` lists for the caller."""
+    """Sum the projects of one year that `GET /projects` lists for the caller.
+
+    `year` defaults to the one, up to the current year, with the most unfinished projects.
+    """
     is_staff = await find_staff_viewer(request) is not None
 
     def serialize_summary(state: CatalogState) -> bytes:

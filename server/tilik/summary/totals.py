@@ -5,7 +5,7 @@ from collections.abc import Callable, Sequence
 from decimal import Decimal
 from typing import TypeVar
 
-from tilik.projects.rules import calculate_financial_pct, round_pct
+from tilik.projects.rules import ProjectStatus, calculate_financial_pct, round_pct
 from tilik.projects.snapshots import ProjectSnapshot
 from tilik.summary.schemas import CategoryTotals, DistrictTotals, StatusCounts, Totals, YearSummary
 
@@ -34,9 +34,8 @@ def calculate_totals(projects: Sequence[ProjectSnapshot]) -> Totals:
 def summarize_year(
     all_projects: Sequence[ProjectSnapshot], year: int | None, current_year: int
 ) -> YearSummary:
-    """Summarize `year`; by default the latest year up to `current_year` that has projects."""
     years = sorted({project.year for project in all_projects}, reverse=True)
-    year = year or next((item for item in years if item <= current_year), current_year)
+    year = year or _find_busiest_year(all_projects, current_year)
     projects = [project for project in all_projects if project.year == year]
     return YearSummary(
         year=year,
@@ -50,6 +49,17 @@ def summarize_year(
             DistrictTotals(district=district, totals=totals)
             for district, totals in _group_totals(projects, lambda project: project.district)
         ],
+    )
+
+
+def _find_busiest_year(projects: Sequence[ProjectSnapshot], current_year: int) -> int:
+    """Return the year with the most unfinished projects: in January, often the previous one."""
+    unfinished_counts: Counter[int] = Counter()
+    for project in projects:
+        if project.year <= current_year:
+            unfinished_counts[project.year] += project.status != ProjectStatus.COMPLETED
+    return max(
+        unfinished_counts, key=lambda year: (unfinished_counts[year], year), default=current_year
     )
 
 
