@@ -7,6 +7,7 @@ import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { useUnreadAlertCount } from '@/features/alerts/hooks/useAlertsQuery';
+import { useUnreadReportCount } from '@/features/reports/hooks/useOwnReportsQuery';
 
 import { tabIcons } from './tabs';
 import type { TabName } from './types';
@@ -20,8 +21,11 @@ type TabButtonProps = {
 
 export function TabButton({ name, isSelected, onPress, className }: TabButtonProps) {
   const { t } = useTranslation();
-  const unreadAlertCount = useUnreadAlertCount();
-  const unreadCount = name === 'Alerts' ? unreadAlertCount : 0;
+  const unreadCounts: Partial<Record<TabName, number>> = {
+    Alerts: useUnreadAlertCount(),
+    Reports: useUnreadReportCount(),
+  };
+  const unreadCount = unreadCounts[name] ?? 0;
   const label = t(`tabs.${name}`);
   const color = isSelected ? 'accent-text' : 'muted';
   return (
