@@ -2,7 +2,7 @@ import pytest
 
 from tests.support.queries import count_queries
 from tests.support.reports import get_ids, list_triage, set_report_status
-from tilik.reports import triage
+from tilik.reports import search, triage
 
 
 def read_all_pages(staff, **params):
@@ -54,6 +54,13 @@ def test_filters_search_and_sort_hold_across_pages(reports, admin, params, expec
     expected_reports = [reports[index] for index in expected_indexes]
 
     assert get_ids(read_all_pages(admin, **params)) == get_ids(expected_reports)
+
+
+def test_search_for_common_words_within_a_filter(reports, admin, monkeypatch):
+    monkeypatch.setattr(search, "SAMPLE_SIZE", 1)
+
+    assert get_ids(read_all_pages(admin, q="lubang", status="open")) == get_ids(reports[1::-1])
+    assert get_ids(read_all_pages(admin, q="lubang pasar", status="open")) == get_ids(reports[:1])
 
 
 def test_search_finds_a_ticket_with_leading_zeros(report, admin):

@@ -5,13 +5,24 @@ FULLTEXT and LIKE both read every match, or every row, before they can sort.
 """
 
 from collections.abc import Iterable
+from typing import NamedTuple
 
 from sqlmodel import Session, col, delete, func, insert, literal, select, union_all
 
 from tilik.reports.models import Report, SearchTerm
 from tilik.reports.terms import extract_text_terms
 
-MAX_COUNTED_ENTRIES = 1000
+SAMPLE_SIZE = 1000
+
+
+class TermSample(NamedTuple):
+    term: str
+    entry_count: int
+    last_ticket_number: int
+
+    @property
+    def is_rare(self) -> bool:
+        return self.entry_count < SAMPLE_SIZE
 
 
 def add_to_index(session: Session, primary: Report, reports: Iterable[Report]) -> None:
@@ -27,21 +38,26 @@ def remove_from_index(session: Session, group: list[Report]) -> None:
     _delete_terms(session, group[0], _extract_report_terms(group))
 
 
-def sort_by_frequency(session: Session, terms: list[str]) -> list[str]:
-    """Return `terms`, rarest first."""
-    if len(terms) < 2:
-        return terms
-    counts = [
-        select(literal(index), func.count()).select_from(
+def sample_terms(session: Session, terms: list[str]) -> list[TermSample]:
+    """Read the first `SAMPLE_SIZE` entries of each term, and return the rarest term first."""
+    statements = []
+    for index, term in enumerate(terms):
+        entries = (
             select(SearchTerm.ticket_number)
             .where(SearchTerm.term == term)
-            .limit(MAX_COUNTED_ENTRIES)
+            .order_by(col(SearchTerm.ticket_number))
+            .limit(SAMPLE_SIZE)
             .subquery()
         )
-        for index, term in enumerate(terms)
+        statements.append(select(literal(index), func.count(), func.max(entries.c.ticket_number)))
+    samples = [
+        TermSample(terms[index], entry_count, last_ticket_number or 0)
+        for index, entry_count, last_ticket_number in session.connection().execute(
+            union_all(*statements)
+        )
     ]
-    rows = session.connection().execute(union_all(*counts))
-    return [terms[index] for index, _ in sorted(rows, key=lambda row: row[1])]
+    # Of two full samples, the one that spans more tickets belongs to the rarer term.
+    return sorted(samples, key=lambda sample: (sample.entry_count, -sample.last_ticket_number))
 
 
 def _extract_report_terms(reports: Iterable[Report]) -> set[str]:

@@ -7,9 +7,9 @@ from sqlalchemy.orm import aliased
 from sqlmodel import Session, and_, col, or_, select, true
 from sqlmodel.sql.expression import Select
 
-from tilik.reports.models import Report, SearchTerm
+from tilik.reports.models import Report, ReportStatus, SearchTerm
 from tilik.reports.schemas import ReportPin, TriageFilters, TriageMap, TriageRequest, TriageSort
-from tilik.reports.search import sort_by_frequency
+from tilik.reports.search import sample_terms
 from tilik.reports.terms import extract_query_terms
 
 MAX_PIN_COUNT = 2000
@@ -21,6 +21,13 @@ KeySelect = Select[int, int]
 class SortKey(NamedTuple):
     affected_count: int
     ticket_number: int
+
+
+class SearchPlan(NamedTuple):
+    # Rarest first.
+    terms: list[str]
+    # Whether to scan the first term's entries, rather than the index of a filter.
+    starts_from_term: bool
 
 
 def fetch_triage_page(session: Session, request: TriageRequest) -> tuple[list[Report], str | None]:
@@ -52,11 +59,11 @@ def _has_ticket_in(keys: list[SortKey]) -> ColumnElement[bool]:
 def _find_matches(
     session: Session, filters: TriageFilters, after: SortKey | None, limit: int
 ) -> list[SortKey]:
-    terms = sort_by_frequency(session, extract_query_terms(filters.q))
-    if filters.q and not terms:
+    plan = _plan_search(session, filters)
+    if filters.q and not plan.terms:
         return []
     keys: list[SortKey] = []
-    for statement in _build_ordered_statements(filters, terms, after):
+    for statement in _build_ordered_statements(filters, plan, after):
         if len(keys) < limit:
             # The optimizer ignores LIMIT when it orders joins, and would sort every match.
             joined_in_order = statement.prefix_with("STRAIGHT_JOIN", dialect="mysql")
@@ -65,31 +72,47 @@ def _find_matches(
     return keys
 
 
+def _plan_search(session: Session, filters: TriageFilters) -> SearchPlan:
+    terms = extract_query_terms(filters.q)
+    if not terms:
+        return SearchPlan([], starts_from_term=False)
+    samples = sample_terms(session, terms)
+    # Most reports end up resolved, so that filter alone narrows little.
+    has_narrow_filter = any(
+        (filters.category, filters.district, filters.status not in (None, ReportStatus.RESOLVED))
+    )
+    return SearchPlan(
+        [sample.term for sample in samples],
+        starts_from_term=samples[0].is_rare or not has_narrow_filter,
+    )
+
+
 def _build_ordered_statements(
-    filters: TriageFilters, terms: list[str], after: SortKey | None
+    filters: TriageFilters, plan: SearchPlan, after: SortKey | None
 ) -> list[KeySelect]:
     """Return the statements whose rows, concatenated, are the matches in sort order."""
     affected_count = col(Report.affected_count)
     if filters.sort != TriageSort.AFFECTED:
-        return [_select_by_age(filters, terms, after).where(affected_count > 0)]
+        return [_select_by_age(filters, plan, after).where(affected_count > 0)]
     # Few reports affect several citizens. The rest tie at one, and are read newest first.
     if after and after.affected_count == 1:
-        return [_select_by_age(filters, terms, after).where(affected_count == 1)]
+        return [_select_by_age(filters, plan, after).where(affected_count == 1)]
     return [
-        _select_by_affected_count(filters, terms, after).where(affected_count > 1),
-        _select_by_age(filters, terms, None).where(affected_count == 1),
+        _select_by_affected_count(filters, plan.terms, after).where(affected_count > 1),
+        _select_by_age(filters, plan, None).where(affected_count == 1),
     ]
 
 
-def _select_by_age(filters: TriageFilters, terms: list[str], after: SortKey | None) -> KeySelect:
+def _select_by_age(filters: TriageFilters, plan: SearchPlan, after: SortKey | None) -> KeySelect:
     statement = _select_filtered(filters)
-    ticket = col(Report.ticket_number)
-    if terms:
-        # Read the rarest term's entries in order, and look up the rest for each entry.
+    if plan.starts_from_term:
         ticket = col(SearchTerm.ticket_number)
-        statement = statement.select_from(SearchTerm).where(SearchTerm.term == terms[0])
-        statement = _join_terms(statement, terms[1:], ticket)
+        statement = statement.select_from(SearchTerm).where(SearchTerm.term == plan.terms[0])
+        statement = _join_terms(statement, plan.terms[1:], ticket)
         statement = statement.join(Report, col(Report.ticket_number) == ticket)
+    else:
+        ticket = col(Report.ticket_number)
+        statement = _join_terms(statement.select_from(Report), plan.terms, ticket)
     if filters.sort == TriageSort.OLDEST:
         return statement.where(ticket > after.ticket_number if after else true()).order_by(ticket)
     statement = statement.where(ticket < after.ticket_number if after else true())
