@@ -14,6 +14,7 @@ from tilik.media.service import remove_orphan_files
 from tilik.push.delivery import check_due_receipts, send_due_messages
 from tilik.reports.photos import purge_unattached_photos
 from tilik.services import Services
+from tilik.social.revocation import revoke_pending_tokens
 
 
 @dataclass(frozen=True)
@@ -28,6 +29,7 @@ JOBS = (
     Job(run_daily_job_if_due),
     Job(send_due_messages, second="*/2"),
     Job(check_due_receipts, minute="*/5"),
+    Job(revoke_pending_tokens, minute="*/5"),
     Job(purge_unattached_photos, minute="20"),
     Job(remove_orphan_files, minute="40"),
 )
