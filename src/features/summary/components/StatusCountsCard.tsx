@@ -3,7 +3,8 @@ import { View } from 'react-native';
 
 import type { Schema } from '@/api/types';
 import { Card } from '@/components/Card';
-import { Pill } from '@/components/Pill';
+import { Icon } from '@/components/Icon';
+import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { PROJECT_STATUSES, statusStyles, type ProjectStatus } from '@/theme/statusStyles';
 import { useTheme } from '@/theme/useTheme';
@@ -15,12 +16,11 @@ type StatusCountsCardProps = {
 };
 
 export function StatusCountsCard({ counts, onPressStatus }: StatusCountsCardProps) {
-  const { t } = useTranslation();
   const { colors } = useTheme();
   const statuses = PROJECT_STATUSES.filter((status) => counts[status] > 0);
 
   return (
-    <Card className="gap-1 pb-1.5">
+    <Card className="gap-3">
       <View aria-hidden className="h-3.5 flex-row gap-[3px]">
         {statuses.map((status) => (
           <View
@@ -33,21 +33,47 @@ export function StatusCountsCard({ counts, onPressStatus }: StatusCountsCardProp
           />
         ))}
       </View>
-      <View className="flex-row flex-wrap gap-x-1.5">
+      <View className="flex-row flex-wrap gap-2">
         {statuses.map((status) => (
-          <Touchable
+          <StatusTile
             key={status}
+            status={status}
+            count={counts[status]}
             onPress={() => onPressStatus(status)}
-            className="min-h-11 max-w-full justify-center"
-          >
-            <Pill
-              label={`${formatNumber(counts[status])} ${t(`status.${status}`)}`}
-              color={statusStyles[status].color}
-              icon={statusStyles[status].icon}
-            />
-          </Touchable>
+          />
         ))}
       </View>
     </Card>
+  );
+}
+
+type StatusTileProps = { status: ProjectStatus; count: number; onPress: () => void };
+
+function StatusTile({ status, count, onPress }: StatusTileProps) {
+  const { t } = useTranslation();
+  const { getTint } = useTheme();
+  const { color, icon } = statusStyles[status];
+  const label = t(`status.${status}`);
+  return (
+    <Touchable
+      aria-label={`${count} ${label}`}
+      onPress={onPress}
+      className="min-w-[26%] max-w-full grow"
+    >
+      <View
+        className="grow rounded-control px-2.5 py-1.5"
+        style={{ backgroundColor: getTint(color) }}
+      >
+        <View className="flex-row items-center gap-1.5">
+          <Icon name={icon} size={15} color={color} />
+          <Text variant="heading" color={color}>
+            {formatNumber(count)}
+          </Text>
+        </View>
+        <Text variant="small" weight="bold" color={color}>
+          {label}
+        </Text>
+      </View>
+    </Touchable>
   );
 }

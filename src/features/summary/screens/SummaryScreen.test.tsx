@@ -53,14 +53,15 @@ async function renderSummary() {
 test("shows the totals of the server's default year", async () => {
   await renderSummary();
 
-  for (const text of ['Summary 2027', '54% · 59% planned', '47%', '19 On track']) {
+  for (const text of ['Summary 2027', '54% · 59% planned', '47%']) {
     expect(screen.getByText(text)).toBeOnTheScreen();
   }
+  expect(screen.getByRole('button', { name: '19 On track' })).toBeOnTheScreen();
 });
 
 test.each([
   ['Rp 186.420.000.000', {}],
-  ['6 Late', { status: 'late' }],
+  ['Late', { status: 'late' }],
   ['Bridge', { category: 'bridge' }],
   ['Genuk', { district: 'Genuk' }],
 ])('"%s" opens the list behind it', async (text, filters) => {

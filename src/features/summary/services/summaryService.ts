@@ -1,7 +1,7 @@
 import { apiClient } from '@/api/client';
 import type { Schema } from '@/api/types';
 
-/** With no `year`, the server chooses the latest one that has projects. */
+/** With no `year`, the server chooses the one with the most unfinished projects. */
 export async function fetchSummary(year: number | undefined): Promise<Schema<'YearSummary'>> {
   return (await apiClient.get<Schema<'YearSummary'>>('/summary', { params: { year } })).data;
 }
