@@ -51,7 +51,8 @@ def send_case(user, case, json_body):
 
 
 @pytest.mark.parametrize("operation", OPERATIONS, ids=lambda operation: operation.label)
-def test_operation_handles_generated_requests(operation, record_ids, admin, citizen):
+def test_operation_handles_generated_requests(operation, create_scenario):
+    users, record_ids = create_scenario()
     cases = st.one_of(*(operation.as_strategy(mode) for mode in schemathesis.GenerationMode))
 
     @settings(
@@ -64,7 +65,7 @@ def test_operation_handles_generated_requests(operation, record_ids, admin, citi
         json_body = case.body
         if isinstance(json_body, dict) and json_body and data.draw(st.booleans()):
             json_body = replace_one_value(json_body, data)
-        for user in (admin, citizen):
+        for user in (users.admin, users.owner):
             case.validate_response(send_case(user, case, json_body), checks=CHECKS)
 
     check_case()
