@@ -20,7 +20,7 @@ from tilik.geo.schemas import BaseMap, BaseMapFeature, BaseMapLayer, BaseMapProp
 GRID_DEGREES = 0.0001
 # Land reaches further than borders, so that a wide window shows no edge.
 MIN_LAND_MARGIN_DEGREES = 1.0
-BORDER_MARGIN_DEGREES = 0.1
+BORDER_MARGIN_DEGREES = 0.35
 
 
 def build_box(bounds: Sequence[float], margin_degrees: float = 0) -> shapely.Polygon:
@@ -92,18 +92,24 @@ def build_base_map(region: Region) -> BaseMap:
     cells = shapely.voronoi_polygons(points, extend_to=extent, ordered=True).geoms
     cells_by_district = defaultdict(list)
     for (code, village), cell in zip(villages, cells, strict=True):
-        if code == region.code:
-            cells_by_district[village.district].append(cell)
+        cells_by_district[code, village.district].append(cell)
 
-    own_cells = list(itertools.chain.from_iterable(cells_by_district.values()))
-    districts = [shapely.union_all(members) for members in cells_by_district.values()]
-    territory = shapely.union_all(districts).intersection(extent).intersection(land)
-    border_land = land.intersection(extent)
+    own_cells, own_districts, other_districts = [], [], []
+    for (code, _), members in cells_by_district.items():
+        if code == region.code:
+            own_cells += members
+            own_districts.append(shapely.union_all(members))
+        else:
+            other_districts.append(shapely.union_all(members))
+
+    # The outermost cells end on the extent's edge, which is not a border.
+    border_land = land.intersection(extent.buffer(-GRID_DEGREES))
     features = [
         create_feature("land", land),
-        create_feature("territory", territory),
+        create_feature("territory", shapely.union_all(own_districts).intersection(border_land)),
+        create_feature("neighbour_border", extract_borders(other_districts, border_land)),
         create_feature("village_border", extract_borders(own_cells, border_land)),
-        create_feature("district_border", extract_borders(districts, border_land)),
+        create_feature("district_border", extract_borders(own_districts, border_land)),
         *create_labels(region),
     ]
     return BaseMap(features=features)

@@ -47,7 +47,13 @@ class RegionPublic(ResponseModel):
 
 
 BaseMapLayer = Literal[
-    "land", "territory", "village_border", "district_border", "village_label", "district_label"
+    "land",
+    "territory",
+    "neighbour_border",
+    "village_border",
+    "district_border",
+    "village_label",
+    "district_label",
 ]
 
 

@@ -6,7 +6,7 @@ function createMapColors(scheme: ColorScheme) {
     land: palette['map-land'],
     sea: palette['map-sea'],
     label: palette.muted,
-    outside: scheme === 'dark' ? '#1F1F1F' : '#EFECE5',
+    outside: scheme === 'dark' ? '#202020' : '#F2EFE9',
     minorLine: scheme === 'dark' ? '#383838' : '#E4E0D8',
     majorLine: scheme === 'dark' ? '#585858' : '#B9B3A9',
   };

@@ -7,7 +7,7 @@ import { useTheme } from '@/theme/useTheme';
 import { pinStyles } from '../pinStyles';
 import { CLUSTER_SIZE, type StatusSegment } from '../utils/clusters';
 
-const STROKE_WIDTH = 6;
+const STROKE_WIDTH = 5;
 const CENTER = CLUSTER_SIZE / 2;
 const RADIUS = CENTER - STROKE_WIDTH / 2;
 const CIRCUMFERENCE = 2 * Math.PI * RADIUS;

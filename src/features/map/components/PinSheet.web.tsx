@@ -2,7 +2,8 @@ import { clsx } from 'clsx';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
-import { IconButton } from '@/components/IconButton';
+import { Icon } from '@/components/Icon';
+import { Touchable } from '@/components/Touchable';
 import { useIsDesktop } from '@/theme/useIsDesktop';
 
 import type { PinSheetProps } from '../types';
@@ -25,14 +26,14 @@ export function PinSheet({ label, onClose, onChangeHeight, children }: PinSheetP
       )}
       style={{ boxShadow: '0 0 16px rgba(0, 0, 0, 0.25)' }}
     >
-      <ScrollView className="mt-4">{children}</ScrollView>
-      <IconButton
-        variant="round"
-        icon="close"
-        label={t('actions.close')}
+      <Touchable
+        aria-label={t('actions.close')}
         onPress={onClose}
-        className="absolute -top-[72px] left-4"
-      />
+        className="h-8 items-center justify-center rounded-t-sheet"
+      >
+        <Icon name="chevron-down" color="muted" />
+      </Touchable>
+      <ScrollView>{children}</ScrollView>
     </View>
   );
 }

@@ -50,11 +50,11 @@ export function MapScreen() {
   const selectPins = useCallback(
     (ids: string[]) => {
       setSelectedIds(ids);
-      // Centring keeps the pin clear of its card.
+      // On a phone the card would cover a pin in the lower half.
       const pin = pins.find(({ id }) => id === ids[0]);
-      if (pin) mapRef.current?.panTo(pin);
+      if (pin && !isDesktop) mapRef.current?.panTo(pin);
     },
-    [pins],
+    [pins, isDesktop],
   );
   const showProject = useCallback((project: ProjectSummary) => {
     setSelectedIds([project.id]);

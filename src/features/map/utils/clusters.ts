@@ -2,8 +2,8 @@ import { type PinStatus, pinStyles } from '../pinStyles';
 import type { Bounds, MapPin } from '../types';
 import { expandBounds, getBoundsOf, getSpan } from './geometry';
 
-export const CLUSTER_RADIUS = 52;
-export const CLUSTER_SIZE = 48;
+export const CLUSTER_RADIUS = 42;
+export const CLUSTER_SIZE = 44;
 /** About 45 m. Pins within this span still overlap at the deepest zoom. */
 const SAME_SITE_SPAN_DEGREES = 0.0004;
 /** Keeps one late project visible in a ring of hundreds. */

@@ -1,9 +1,11 @@
+import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Chip, ChipRow } from '@/components/Chip';
 import { SkeletonGroup } from '@/components/Skeleton';
 import { PROJECT_STATUSES, type ProjectStatus, statusStyles } from '@/theme/statusStyles';
+import { useIsDesktop } from '@/theme/useIsDesktop';
 import { formatNumber } from '@/utils/numbers';
 
 import type { StatusCounts } from '../utils/filterProjects';
@@ -14,10 +16,16 @@ interface StatusChipsProps {
   onChange: (status: ProjectStatus | undefined) => void;
 }
 
+function WrappingRow({ children }: PropsWithChildren) {
+  return <View className="flex-row flex-wrap gap-x-2 px-4">{children}</View>;
+}
+
 export function StatusChips({ counts, status, onChange }: StatusChipsProps) {
   const { t } = useTranslation(['common', 'projectList']);
+  // A mouse cannot swipe a scrolling row.
+  const Row = useIsDesktop() ? WrappingRow : ChipRow;
   return (
-    <ChipRow>
+    <Row>
       <Chip
         label={`${t('projectList:all')} ${formatNumber(counts.all)}`}
         isSelected={!status}
@@ -32,7 +40,7 @@ export function StatusChips({ counts, status, onChange }: StatusChipsProps) {
           onPress={() => onChange(option === status ? undefined : option)}
         />
       ))}
-    </ChipRow>
+    </Row>
   );
 }
 

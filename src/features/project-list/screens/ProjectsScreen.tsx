@@ -15,7 +15,6 @@ import { useSession } from '@/session/useSession';
 import { useIsDesktop } from '@/theme/useIsDesktop';
 
 import { NoMatchesState, NoProjectsState } from '../components/EmptyStates';
-import { FilterChips } from '../components/FilterChips';
 import { FilterSheet } from '../components/FilterSheet';
 import { ProjectList } from '../components/ProjectList';
 import { ResultsHeader } from '../components/ResultsHeader';
@@ -90,14 +89,11 @@ export function ProjectsScreen() {
         />
       </View>
       {hasProjects && (
-        <>
-          <StatusChips
-            counts={statusCounts}
-            status={filters.status}
-            onChange={(status) => changeFilters({ status })}
-          />
-          <FilterChips filters={filters} scope={scope} onChange={changeFilters} />
-        </>
+        <StatusChips
+          counts={statusCounts}
+          status={filters.status}
+          onChange={(status) => changeFilters({ status })}
+        />
       )}
       <QueryState query={query}>
         {() => (
@@ -108,11 +104,14 @@ export function ProjectsScreen() {
             onPressProject={openProject}
             refreshControl={refreshControl}
             ListHeaderComponent={
-              <ResultsHeader
-                projectCount={projects.length}
-                sort={filters.sort}
-                onChangeSort={(sort) => changeFilters({ sort })}
-              />
+              hasProjects ? (
+                <ResultsHeader
+                  projectCount={projects.length}
+                  filters={filters}
+                  scope={scope}
+                  onChange={changeFilters}
+                />
+              ) : null
             }
             ListEmptyComponent={
               hasProjects ? <NoMatchesState onClear={clearFilters} /> : <NoProjectsState />

@@ -146,8 +146,8 @@ export function MapLibreSurface({
       {!styleUrl && baseMap && (
         <Text
           color="muted"
-          className="pointer-events-none absolute left-3 text-[10px]"
-          style={{ bottom: bottomInset + 2 }}
+          className="pointer-events-none absolute left-3"
+          style={{ bottom: bottomInset, fontSize: 10 }}
         >
           {t('attribution')}
         </Text>

@@ -23,7 +23,7 @@ function readViewport(map: MapLibreMap) {
     bounds.getEast(),
     bounds.getNorth(),
   ];
-  return { box, zoom: Math.round(map.getZoom()) };
+  return { box, zoom: Math.floor(map.getZoom()) };
 }
 
 /** Mounts a button for each pin and cluster in the viewport. */

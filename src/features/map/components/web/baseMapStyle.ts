@@ -48,6 +48,11 @@ export function createBaseMapStyle(
       background,
       { ...selectLayer('land'), type: 'fill', paint: { 'fill-color': colors.outside } },
       { ...selectLayer('territory'), type: 'fill', paint: { 'fill-color': colors.land } },
+      {
+        ...selectLayer('neighbour_border'),
+        type: 'line',
+        paint: { 'line-color': colors.minorLine },
+      },
       { ...selectLayer('village_border'), type: 'line', paint: { 'line-color': colors.minorLine } },
       {
         ...selectLayer('district_border'),
