@@ -11,8 +11,6 @@ import { stubLocation } from '../testing/stubLocation';
 import type { Coordinates } from '../types';
 import { LocationField } from './LocationField';
 
-jest.mock('expo-location');
-
 const SUMURBOTO = { lat: -7.05, lng: 110.426 };
 const SEKAYU = { lat: -6.982, lng: 110.415 };
 const onChangeCoordinates = jest.fn();

@@ -14,8 +14,6 @@ import { pinImages } from '../components/native/pinImages';
 import { stubLocation } from '../testing/stubLocation';
 import { MapScreen } from './MapScreen';
 
-jest.mock('expo-location');
-
 const BRIDGE = {
   name: 'Jembatan Garang',
   status: 'late',

@@ -1,3 +1,4 @@
+import { PermissionStatus } from 'expo';
 import * as Location from 'expo-location';
 
 import type { Coordinates } from '../types';
@@ -10,13 +11,13 @@ const POSITION_OPTIONS = { accuracy: Location.Accuracy.High, maximumAge: 30_000 
 
 export async function isLocationDenied(): Promise<boolean> {
   const { status } = await Location.getForegroundPermissionsAsync();
-  return status === Location.PermissionStatus.DENIED;
+  return status === PermissionStatus.DENIED;
 }
 
 /** Asks for permission if needed. Resolves to null if it is denied; rejects if there is no fix. */
 export async function getCurrentCoordinates(): Promise<Coordinates | null> {
   const { status } = await Location.requestForegroundPermissionsAsync();
-  if (status === Location.PermissionStatus.DENIED) return null;
+  if (status === PermissionStatus.DENIED) return null;
 
   return new Promise((resolve, reject) => {
     // getCurrentPositionAsync has no timeout of its own, and waits forever indoors.

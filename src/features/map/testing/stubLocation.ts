@@ -1,17 +1,18 @@
+import { PermissionStatus } from 'expo';
 import * as Location from 'expo-location';
 
 import type { Coordinates } from '../types';
 
-function buildPermission(status: Location.PermissionStatus) {
-  const granted = status === Location.PermissionStatus.GRANTED;
+function buildPermission(status: PermissionStatus) {
+  const granted = status === PermissionStatus.GRANTED;
   return { status, granted, canAskAgain: true, expires: 'never' as const };
 }
 
-/** Sets what happens when the app asks for the position. Needs `jest.mock('expo-location')`. */
+/** Sets what happens when the app asks for the position. */
 export function stubLocation(
   outcome: Coordinates | Promise<Coordinates> | 'denied' | 'no-fix',
 ): void {
-  const { DENIED, GRANTED, UNDETERMINED } = Location.PermissionStatus;
+  const { DENIED, GRANTED, UNDETERMINED } = PermissionStatus;
   const getPermission = jest.mocked(Location.getForegroundPermissionsAsync);
   getPermission.mockResolvedValue(buildPermission(UNDETERMINED));
   jest.mocked(Location.requestForegroundPermissionsAsync).mockImplementation(async () => {
