@@ -1,29 +1,16 @@
-import { Image } from 'expo-image';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { getServerUrl } from '@/api/urls';
-import { Icon, type IconName } from '@/components/Icon';
+import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
+import { RemoteImage } from '@/features/media/components/RemoteImage';
 import {
   ProjectHeading,
   ProjectProgress,
   useProjectLabel,
 } from '@/features/project-list/components/ProjectCardParts';
-import type {
-  ProjectCategory,
-  ProjectSummary,
-} from '@/features/project-list/services/projectListService';
-
-const categoryIcons: Record<ProjectCategory, IconName> = {
-  road: 'car-outline',
-  bridge: 'git-commit-outline',
-  building: 'business-outline',
-  drainage: 'water-outline',
-  irrigation: 'leaf-outline',
-  other: 'construct-outline',
-};
+import type { ProjectSummary } from '@/features/project-list/services/projectListService';
 
 export function PinCard({ project, onPress }: { project: ProjectSummary; onPress: () => void }) {
   const { t } = useTranslation('map');
@@ -31,19 +18,7 @@ export function PinCard({ project, onPress }: { project: ProjectSummary; onPress
   return (
     <Touchable aria-label={label} onPress={onPress} className="gap-2.5 px-4 pb-4 pt-1">
       <View className="flex-row gap-3">
-        <View className="h-[72px] w-[72px] items-center justify-center overflow-hidden rounded-control bg-border">
-          <Icon name={categoryIcons[project.category]} size={26} color="muted" />
-          {project.cover_path && (
-            <Image
-              testID="project-cover"
-              source={getServerUrl(project.cover_path)}
-              alt=""
-              accessibilityLabel=""
-              transition={150}
-              style={StyleSheet.absoluteFill}
-            />
-          )}
-        </View>
+        <RemoteImage path={project.cover_path} className="h-[72px] w-[72px] rounded-control" />
         <View className="flex-1">
           <ProjectHeading project={project} />
         </View>

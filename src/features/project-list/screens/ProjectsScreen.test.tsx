@@ -12,6 +12,10 @@ import { stubApiFailure } from '@/testing/stubApi';
 import { buildProjectGrid, stubProjects } from '../testing/stubProjects';
 import { ProjectsScreen } from './ProjectsScreen';
 
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () =>
+  require('@/features/project-list/testing/listLayout'),
+);
+
 const BRIDGE = {
   name: 'Jembatan Garang',
   category: 'bridge',
