@@ -32,7 +32,7 @@ test('with no map and no address search, the cached villages place the pin @phon
   await page.route(unreachable, (route) => route.abort());
   await page.goto('/app/project-editor');
   await page.getByRole('button', { name: 'Place pin' }).click();
-  await expect(page.getByText('The map could not be loaded.')).toBeVisible();
+  await expect(page.getByRole('dialog').getByText('The map could not be loaded.')).toBeVisible();
 
   await page.getByRole('searchbox').fill('sumur boto');
   await page.getByRole('button', { name: 'Sumurboto, Banyumanik' }).click();

@@ -1,3 +1,5 @@
+import { PHONE_WINDOW } from '../testing/phoneWindow';
+
 import { onlineManager } from '@tanstack/react-query';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
@@ -27,7 +29,6 @@ const BRIDGE = {
   lng: 110.3,
 } as const;
 const ROAD = { name: 'Jalan Sigar Bencah', status: 'on_track', lat: -7.06, lng: 110.46 } as const;
-const PHONE = { width: 390, height: 844, scale: 3, fontScale: 1 };
 
 function pressButton(name: string | RegExp) {
   fireEvent.press(screen.getByRole('button', { name }));
@@ -38,8 +39,11 @@ function moveMap(span: number) {
   fireEvent(screen.getByTestId('map-view'), 'regionChangeComplete', region, { isGesture: true });
 }
 
+// A cluster marker sets a timer, which would otherwise fire outside act().
+jest.useFakeTimers();
+
 beforeEach(() => {
-  Dimensions.set({ window: PHONE });
+  Dimensions.set({ window: PHONE_WINDOW });
   stubRegion();
   stubLocation({ lat: -7.05, lng: 110.44 });
   stubProjects([BRIDGE, ROAD]);
@@ -95,7 +99,7 @@ describe('pins', () => {
       nativeEvent: { coordinate: { latitude: -7, longitude: 110.4 } },
     });
 
-    expect(screen.queryByText('Details')).toBeNull();
+    expect(screen.queryByText('Details')).not.toBeOnTheScreen();
   });
 
   test('a cluster states its status mix and zooms in when pressed', async () => {
@@ -157,7 +161,7 @@ describe('with 6,000 projects', () => {
   });
 
   test('a keystroke on a tablet renders only the markers in view', async () => {
-    Dimensions.set({ window: { ...PHONE, width: 1200 } });
+    Dimensions.set({ window: { ...PHONE_WINDOW, width: 1200 } });
     const renderPin = jest.spyOn(pinMarker, 'PinMarker');
     renderScreen(<MapScreen />);
     await screen.findAllByTestId('map-marker');
@@ -191,7 +195,9 @@ describe('my location', () => {
 
     pressButton('My location');
 
-    await waitFor(() => expect(screen.queryByLabelText(/My location|Finding/)).toBeNull());
+    await waitFor(() =>
+      expect(screen.queryByLabelText(/My location|Finding/)).not.toBeOnTheScreen(),
+    );
     expect(screen.getAllByTestId('map-marker')).toHaveLength(2);
   });
 

@@ -222,7 +222,7 @@ describe('roles', () => {
 
     expect(
       screen.queryByRole('button', { name: /Add project|Import|Assigned to me|Drafts|Following/ }),
-    ).toBeNull();
+    ).not.toBeOnTheScreen();
   });
 
   test('a supervisor filters by Assigned to me', async () => {
