@@ -2,7 +2,7 @@
 
 from collections.abc import Iterator
 
-from sqlalchemy import select
+from sqlalchemy import Select, select
 from sqlalchemy.orm import aliased
 from sqlmodel import col
 
@@ -48,7 +48,7 @@ def write_reports(transaction: Transaction, publisher_name: str, language: Langu
 
 def _stream_rows(transaction: Transaction, language: Language) -> Iterator[list[CellValue]]:
     primary = aliased(Report)
-    statement = (
+    statement: Select[Report, int] = (
         select(Report, col(primary.ticket_number).label("primary_ticket_number"))
         .outerjoin(primary, col(primary.id) == Report.duplicate_of_id)
         .order_by(col(Report.ticket_number).desc())
