@@ -1,6 +1,5 @@
 from contextlib import suppress
 from io import BytesIO
-from random import Random
 
 import pytest
 from hypothesis import given
@@ -9,6 +8,7 @@ from PIL import ExifTags, Image
 
 from tests.support.files import (
     DEVICE_NAME,
+    create_noisy_photo,
     create_photo,
     create_test_image,
     create_video,
@@ -77,9 +77,7 @@ def test_large_photo_is_scaled_down(process, image_format):
 
 
 def test_output_of_a_noisy_photo_stays_within_2_mb(process):
-    noise = Image.frombytes("RGB", (2048, 2048), Random(1).randbytes(2048 * 2048 * 3))
-
-    photo = process(encode_image(noise, quality=60))
+    photo = process(create_noisy_photo((2048, 2048)))
 
     assert photo.path.stat().st_size <= 2_097_152
 

@@ -2,6 +2,7 @@
 
 import os
 from io import BytesIO
+from random import Random
 
 import av
 from PIL import ExifTags, Image
@@ -29,6 +30,14 @@ def create_photo(size=(120, 80), image_format="JPEG"):
     exif[ExifTags.Base.Model] = DEVICE_NAME
     exif[ExifTags.IFD.GPSInfo] = {ExifTags.GPS.GPSLatitudeRef: "S"}
     return encode_image(create_test_image(size), image_format, exif=exif, comment=DEVICE_NAME)
+
+
+def create_noisy_photo(size, orientation=1):
+    """A JPEG of random pixels, which compress badly."""
+    exif = Image.Exif()
+    exif[ExifTags.Base.Orientation] = orientation
+    noise = Image.frombytes("RGB", size, Random(1).randbytes(size[0] * size[1] * 3))
+    return encode_image(noise, exif=exif)
 
 
 def create_video(

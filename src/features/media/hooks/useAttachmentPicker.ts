@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import type { ImagePickerAsset } from 'expo-image-picker';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
+import { FIELD_MUTATION_KEY } from '@/components/form/FormScreen';
 import { getErrorMessage } from '@/i18n/errorMessages';
 import type { MediaAttachment } from '@/offline';
 import { reportCrash } from '@/utils/crashReporting';
@@ -40,9 +41,7 @@ export function useAttachmentPicker({
   });
 
   const preparation = useMutation({
-    // A form holds its submit button while a mutation with this key runs.
-    mutationKey: ['form-field'],
-    networkMode: 'always',
+    mutationKey: FIELD_MUTATION_KEY,
     mutationFn: async (assets: ImagePickerAsset[]) => {
       const attachments: MediaAttachment[] = [];
       // One at a time, since a decoded photo can take 200 MB.
