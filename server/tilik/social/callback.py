@@ -8,7 +8,7 @@ from tilik.errors import InvalidFieldError
 from tilik.settings import Settings
 from tilik.social.service import MAX_DISPLAY_NAME_LENGTH
 
-WEB_RETURN_PATH = "/app/sign-in-callback"
+WEB_RETURN_PATH = "/app/sign-in"
 
 
 class ProviderAnswer(BaseModel):

@@ -1,4 +1,4 @@
-import type { ScreenDefinitions } from '@/navigation/screenDefinition';
+import { lazyScreen, type ScreenDefinitions } from '@/navigation/screenDefinition';
 
 export type CommentsParams = {
   FlaggedComments: undefined;
@@ -6,6 +6,14 @@ export type CommentsParams = {
 };
 
 export const commentsScreens: ScreenDefinitions<CommentsParams> = {
-  FlaggedComments: { path: 'flagged-comments', access: 'admin' },
-  BlockedAuthors: { path: 'blocked-authors', access: 'signedIn' },
+  FlaggedComments: {
+    path: 'flagged-comments',
+    access: 'admin',
+    component: lazyScreen(() => import('./screens/FlaggedCommentsScreen'), 'FlaggedCommentsScreen'),
+  },
+  BlockedAuthors: {
+    path: 'blocked-authors',
+    access: 'signedIn',
+    component: lazyScreen(() => import('./screens/BlockedAuthorsScreen'), 'BlockedAuthorsScreen'),
+  },
 };

@@ -1,0 +1,73 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
+import type { ReactElement, Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { QueryState } from '@/components/QueryState';
+import { RowListSkeleton } from '@/components/RowListSkeleton';
+import { useRefreshControl } from '@/components/useRefreshControl';
+
+type CommentListProps<Item> = {
+  query: UseInfiniteQueryResult<Item[]>;
+  renderComment: (comment: Item) => ReactElement;
+  emptyState: ReactElement;
+  ref?: Ref<FlashListRef<Item>>;
+};
+
+/** A paged list of comments with its loading, error and empty states. */
+export function CommentList<Item extends { id: string }>({
+  query,
+  renderComment,
+  emptyState,
+  ref,
+}: CommentListProps<Item>) {
+  const { t } = useTranslation('comments');
+  const refreshControl = useRefreshControl(query);
+
+  function loadNextPage() {
+    if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
+  }
+
+  const skeleton = (
+    <View className="pt-4">
+      <RowListSkeleton count={4} />
+    </View>
+  );
+  // The button is the retry for a page that failed to load on scrolling.
+  const footer = query.hasNextPage ? (
+    <Button
+      variant="text"
+      label={t('loadMore')}
+      isLoading={query.isFetchingNextPage}
+      onPress={loadNextPage}
+    />
+  ) : null;
+
+  return (
+    <View className="flex-1 overflow-hidden">
+      <QueryState query={query} skeleton={skeleton}>
+        {(comments) => (
+          <FlashList
+            ref={ref}
+            data={comments}
+            keyExtractor={(comment) => comment.id}
+            renderItem={({ item }) => <View className="px-4 pb-2.5">{renderComment(item)}</View>}
+            contentContainerStyle={{ paddingTop: 16, paddingBottom: 6 }}
+            // Lets a keyboard scroll a list that holds no control.
+            tabIndex={0}
+            keyboardDismissMode="on-drag"
+            keyboardShouldPersistTaps="handled"
+            // A new comment at the top should come into view.
+            maintainVisibleContentPosition={{ disabled: true }}
+            refreshControl={refreshControl}
+            onEndReached={loadNextPage}
+            ListFooterComponent={footer}
+            ListEmptyComponent={emptyState}
+          />
+        )}
+      </QueryState>
+    </View>
+  );
+}

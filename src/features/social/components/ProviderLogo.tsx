@@ -1,0 +1,43 @@
+import Svg, { Path } from 'react-native-svg';
+
+import { Icon } from '@/components/Icon';
+
+import type { Provider } from '../services/socialService';
+
+const SIZE = 20;
+
+/** The providers' rules require their marks in their own colours. */
+const logos = {
+  google: {
+    viewBox: '0 0 48 48',
+    pathsByColor: {
+      '#EA4335':
+        'M24 9.5c3.54 0 6.71 1.22 9.21 3.6l6.85-6.85C35.9 2.38 30.47 0 24 0 14.62 0 6.51 5.38 2.56 13.22l7.98 6.19C12.43 13.72 17.74 9.5 24 9.5z',
+      '#4285F4':
+        'M46.98 24.55c0-1.57-.15-3.09-.38-4.55H24v9.02h12.94c-.58 2.96-2.26 5.48-4.78 7.18l7.73 6c4.51-4.18 7.09-10.36 7.09-17.65z',
+      '#FBBC05':
+        'M10.53 28.59c-.48-1.45-.76-2.99-.76-4.59s.27-3.14.76-4.59l-7.98-6.19C.92 16.46 0 20.12 0 24c0 3.88.92 7.54 2.56 10.78l7.97-6.19z',
+      '#34A853':
+        'M24 48c6.48 0 11.93-2.13 15.89-5.81l-7.73-6c-2.15 1.45-4.92 2.3-8.16 2.3-6.26 0-11.57-4.22-13.47-9.91l-7.98 6.19C6.51 42.62 14.62 48 24 48z',
+    },
+  },
+  facebook: {
+    viewBox: '0 0 24 24',
+    pathsByColor: {
+      '#0866FF':
+        'M24 12.07a12 12 0 1 0-13.88 11.86v-8.39H7.08v-3.47h3.04V9.43c0-3 1.8-4.67 4.54-4.67 1.31 0 2.68.24 2.68.24v2.95h-1.51c-1.49 0-1.96.92-1.96 1.87v2.25h3.33l-.53 3.47h-2.8v8.39A12 12 0 0 0 24 12.07z',
+    },
+  },
+};
+
+export function ProviderLogo({ provider }: { provider: Provider['name'] }) {
+  if (provider === 'apple') return <Icon name="logo-apple" size={SIZE + 2} color="on-accent" />;
+  const { viewBox, pathsByColor } = logos[provider];
+  return (
+    <Svg aria-hidden width={SIZE} height={SIZE} viewBox={viewBox}>
+      {Object.entries(pathsByColor).map(([color, path]) => (
+        <Path key={color} d={path} fill={color} />
+      ))}
+    </Svg>
+  );
+}

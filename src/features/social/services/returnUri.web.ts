@@ -1,0 +1,9 @@
+import { maybeCompleteAuthSession } from 'expo-web-browser';
+
+// In the popup, this hands the answer to the window that opened it, which then closes the popup.
+maybeCompleteAuthSession();
+
+/** The URI to which the server relays the provider's answer: the sign-in screen itself. */
+export function getReturnUri(): string {
+  return new URL('sign-in', window.location.href).href;
+}
