@@ -22,10 +22,10 @@ METRO_PORTS = range(8081, 8091)
 def list_app_redirect_uris(public_url: str) -> list[str]:
     """Return the sign-in return URIs of a development build, Expo Go and Metro's web version."""
     host = urlsplit(public_url).hostname
-    metro_urls = ("http://localhost:{}", f"exp://{host}:{{}}/--")
     return [
         "tilik://sign-in-callback",
-        *(f"{url.format(port)}/sign-in-callback" for url in metro_urls for port in METRO_PORTS),
+        *(f"exp://{host}:{port}/--/sign-in-callback" for port in METRO_PORTS),
+        *(f"http://localhost:{port}/app/sign-in" for port in METRO_PORTS),
     ]
 
 

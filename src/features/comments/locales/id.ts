@@ -6,7 +6,7 @@ export const id: Translation<typeof en> = {
   deletedAuthor: 'Akun terhapus',
   you: 'Anda',
   hidden: 'Disembunyikan',
-  flaggedByYou: 'Anda tandai',
+  flaggedByYou: 'Anda laporkan',
   loadMore: 'Muat komentar sebelumnya',
   empty: {
     title: 'Belum ada komentar',
@@ -26,9 +26,9 @@ export const id: Translation<typeof en> = {
     open: 'Pilihan untuk komentar {{name}}',
     title: 'Komentar {{name}}',
     delete: 'Hapus komentar',
-    flag: 'Tandai komentar',
+    flag: 'Laporkan komentar',
     flagHint: 'Minta dinas meninjaunya sebagai spam atau pelanggaran.',
-    flagDone: 'Ditandai. Dinas akan meninjaunya.',
+    flagDone: 'Dilaporkan. Dinas akan meninjaunya.',
     block: 'Blokir {{name}}',
     blockHint: 'Komentarnya tidak lagi ditampilkan kepada Anda.',
     hide: 'Sembunyikan komentar',
@@ -49,11 +49,11 @@ export const id: Translation<typeof en> = {
     done: '{{name}} diblokir',
   },
   moderation: {
-    title: 'Komentar ditandai',
+    title: 'Komentar dilaporkan',
     stateLabel: 'Komentar yang ditampilkan',
     states: { flagged: 'Perlu ditinjau', hidden: 'Disembunyikan' },
-    flagCount_one: '{{count}} tanda',
-    flagCount_other: '{{count}} tanda',
+    flagCount_one: '{{count}} laporan',
+    flagCount_other: '{{count}} laporan',
     hide: 'Sembunyikan',
     keep: 'Biarkan',
     restore: 'Pulihkan',
@@ -62,7 +62,7 @@ export const id: Translation<typeof en> = {
     empty: {
       flagged: {
         title: 'Tidak ada yang perlu ditinjau',
-        message: 'Komentar yang ditandai warga tampil di sini.',
+        message: 'Komentar yang dilaporkan warga tampil di sini.',
       },
       hidden: {
         title: 'Tidak ada komentar tersembunyi',

@@ -5,5 +5,5 @@ maybeCompleteAuthSession();
 
 /** The URI to which the server relays the provider's answer: the sign-in screen itself. */
 export function getReturnUri(): string {
-  return new URL('sign-in', window.location.href).href;
+  return `${window.location.origin}/app/sign-in`;
 }
