@@ -31,3 +31,11 @@ export function listActualPoints(readings: ChartReading[]): ChartPoint[] {
     actualPct === undefined ? [] : [{ date, pct: actualPct }],
   );
 }
+
+/** The updates, then the plan's later points. A point between updates has no actual to compare. */
+export function listSelectableDates(readings: ChartReading[]): string[] {
+  const updateDates = listActualPoints(readings).map(({ date }) => date);
+  const lastUpdateDate = updateDates.at(-1) ?? '';
+  const laterDates = readings.map(({ date }) => date).filter((date) => date > lastUpdateDate);
+  return [...updateDates, ...laterDates];
+}

@@ -12,7 +12,7 @@ import { formatDate } from '@/utils/dates';
 
 import { useProgressSeries } from '../../hooks/useProgressSeries';
 import type { ProjectDetail } from '../../types';
-import { listChartReadings } from '../../utils/chartReadings';
+import { listChartReadings, listSelectableDates } from '../../utils/chartReadings';
 import { LineChart } from '../chart/LineChart';
 import { PercentTable } from '../chart/PercentTable';
 import { ReadingFigures } from './ReadingFigures';
@@ -38,7 +38,7 @@ export function ProgressChartCard({ project }: { project: ProjectDetail }) {
   // The axis extends to today for an overdue project, but not for one that is finished.
   const isTodayOnAxis =
     today >= project.start_date && (status !== 'completed' || today <= project.end_date);
-  const dates = [...readings.map(({ date }) => date), ...(isTodayOnAxis ? [today] : [])];
+  const dates = [...listSelectableDates(readings), ...(isTodayOnAxis ? [today] : [])];
   const cursor = {
     ...reading,
     // The actual line ends at the last update, which can be before today.
