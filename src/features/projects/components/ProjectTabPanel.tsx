@@ -2,6 +2,7 @@ import type { ComponentProps } from 'react';
 import { ScrollView } from 'react-native';
 
 import { CamerasTab } from '@/features/cameras/components/CamerasTab';
+import { CommentsTab } from '@/features/comments/components/CommentsTab';
 import { MediaTab } from '@/features/media/components/MediaTab';
 
 import type { ProjectTab } from '../screens';
@@ -24,6 +25,7 @@ export function ProjectTabPanel({
 }: ProjectTabPanelProps) {
   if (tab === 'media') return <MediaTab project={project} />;
   if (tab === 'cctv') return <CamerasTab project={project} />;
+  if (tab === 'comments') return <CommentsTab projectId={project.id} />;
 
   return (
     <ScrollView

@@ -72,6 +72,22 @@ describe('states', () => {
 });
 
 describe('actions', () => {
+  test('a viewer can follow and share', async () => {
+    await renderProject();
+
+    expect(screen.getByRole('button', { name: /^Follow/ })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /^Share/ })).toBeOnTheScreen();
+  });
+
+  test('a viewer who opens Comments is asked to sign in', async () => {
+    stubApi('get', '/projects/{project_id}/comments', { items: [], next_cursor: null });
+    await renderProject();
+
+    fireEvent.press(screen.getByRole('tab', { name: 'Comments' }));
+
+    expect(await screen.findByText('Sign in to comment')).toBeOnTheScreen();
+  });
+
   test('a viewer can neither record nor edit', async () => {
     await renderProject();
 

@@ -9,6 +9,8 @@ import { Screen } from '@/components/Screen';
 import { NotFoundState } from '@/components/ScreenStates';
 import { Tabs } from '@/components/Tabs';
 import { useRefreshControl } from '@/components/useRefreshControl';
+import { FollowButton } from '@/features/follows/components/FollowButton';
+import { ShareButton } from '@/features/follows/components/ShareButton';
 import { useScreenParams, useSetScreenParams } from '@/navigation/hooks';
 import { useSession } from '@/session/useSession';
 import { useIsDesktop } from '@/theme/useIsDesktop';
@@ -60,6 +62,8 @@ export function ProjectDetailScreen() {
           onPress={() => navigation.navigate('ProjectEditor', { projectId })}
         />
       )}
+      <FollowButton project={query.data} />
+      <ShareButton project={query.data} />
     </>
   );
 
