@@ -122,7 +122,7 @@ test('discarding asks first, and then removes the update with its media', async 
   expect(await screen.findByText('Everything is sent')).toBeVisible();
 });
 
-test("a medium's caption can be edited before it is sent", async () => {
+test("a photo's caption can be edited before it is sent", async () => {
   await enqueueMedia(BRIDGE, [await importAttachment()]);
   renderScreen(<OutboxScreen />);
 
