@@ -15,6 +15,7 @@ MAX_PHOTO_BYTES = 2 * MEGABYTE
 MAX_MEGAPIXELS = 40
 PHOTO_FORMATS = ("JPEG", "PNG", "WEBP")
 STORED_SIDE_PIXELS = 2048
+MIN_DECODED_SIDE_PIXELS = 1400
 THUMBNAIL_SIDE_PIXELS = 640
 JPEG_QUALITIES = (85, 70, 50, 30)
 STRIP_ROW_COUNT = 128
@@ -70,8 +71,8 @@ def _copy_reduced_pixels(original: Image.Image) -> Image.Image:
 
     It works in strips because a mode conversion of 40 megapixels allocates another 160 MB.
     """
-    scale = STORED_SIDE_PIXELS / max(original.size)
-    # A JPEG decoder can skip the detail that the reduction would discard.
+    # A JPEG decoder can halve the size up to three times, which saves most of the memory.
+    scale = MIN_DECODED_SIDE_PIXELS / max(original.size)
     original.draft(None, (math.ceil(original.width * scale), math.ceil(original.height * scale)))
     width, height = original.size
     factor = max(1, max(width, height) // STORED_SIDE_PIXELS)

@@ -51,7 +51,7 @@ def _remux_video(container: InputContainer, path: Path) -> float:
     declared_seconds = float((video.duration or 0) * (video.time_base or 0))
     _check_duration(declared_seconds)
     for stream in input_streams:
-        if any(entry.pos + entry.size > container.size for entry in stream.index_entries):
+        if any(entry.pos + entry.size > (container.size or 0) for entry in stream.index_entries):
             raise _create_damaged_error("its index points past its end")
 
     start_pts = end_pts = video.start_time or 0
@@ -62,12 +62,12 @@ def _remux_video(container: InputContainer, path: Path) -> float:
         }
         if _get_codec_name(video) == "hevc":  # Apple's players refuse FFmpeg's default, hev1.
             output_streams[video.index].cctx.codec_tag = "hvc1"
-        for packet in container.demux(input_streams):
+        for packet in container.demux(*input_streams):
             if packet.pts is None:  # The empty packet that ends a stream.
                 continue
-            if packet.stream.index == video.index and not packet.is_discard:
+            if packet.stream_index == video.index and not packet.is_discard:
                 end_pts = max(end_pts, packet.pts + (packet.duration or 0))
-            packet.stream = output_streams[packet.stream.index]
+            packet.stream = output_streams[packet.stream_index]
             output.mux(packet)
 
     measured_seconds = round(float((end_pts - start_pts) * (video.time_base or 0)), 2)
