@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { ScrollView } from 'react-native';
 
 import { Button, type ButtonProps } from './Button';
 import { Illustration, type IllustrationName } from './Illustration';
@@ -11,9 +11,14 @@ type EmptyStateProps = {
   action?: ButtonProps;
 };
 
+/** Scrolls only when large text or a short screen makes it overflow. */
 export function EmptyState({ illustration, title, message, action }: EmptyStateProps) {
   return (
-    <View className="w-full max-w-[400px] grow items-center justify-center gap-2 self-center px-8 py-8">
+    <ScrollView
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerClassName="w-full max-w-[400px] grow items-center justify-center gap-2 self-center p-8"
+    >
       <Illustration name={illustration} />
       <Text role="heading" variant="heading" className="mt-3 text-center">
         {title}
@@ -24,6 +29,6 @@ export function EmptyState({ illustration, title, message, action }: EmptyStateP
         </Text>
       ) : null}
       {action && <Button className="mt-3 min-w-40" {...action} />}
-    </View>
+    </ScrollView>
   );
 }
