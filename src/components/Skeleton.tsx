@@ -1,11 +1,10 @@
 import { clsx } from 'clsx';
-import { useEffect, useState, type PropsWithChildren } from 'react';
+import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, Platform, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Card } from './Card';
-
-const PULSE_DURATION_MS = 1400;
+import { Pulse } from './Pulse';
 
 /** One grey block; size it with `className`. */
 export function Skeleton({ className }: { className: string }) {
@@ -15,31 +14,15 @@ export function Skeleton({ className }: { className: string }) {
 /** Pulses the blocks inside it, and announces them as one loading indicator. */
 export function SkeletonGroup({ children }: PropsWithChildren) {
   const { t } = useTranslation();
-  const [phase] = useState(() => new Animated.Value(0));
-
-  useEffect(() => {
-    const animation = Animated.loop(
-      Animated.timing(phase, {
-        toValue: 1,
-        duration: PULSE_DURATION_MS,
-        useNativeDriver: Platform.OS !== 'web',
-        isInteraction: false,
-      }),
-    );
-    animation.start();
-    return () => animation.stop();
-  }, [phase]);
-
-  const opacity = phase.interpolate({ inputRange: [0, 0.5, 1], outputRange: [1, 0.55, 1] });
   return (
-    <Animated.View
+    <View
       accessible
       role="progressbar"
       aria-label={t('states.loading')}
-      style={{ opacity, flexShrink: 1, overflow: 'hidden' }}
+      className="shrink overflow-hidden"
     >
-      {children}
-    </Animated.View>
+      <Pulse>{children}</Pulse>
+    </View>
   );
 }
 

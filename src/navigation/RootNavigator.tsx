@@ -18,14 +18,12 @@ const Stack = createNativeStackNavigator<StackParams>();
 function renderStackScreen(name: StackName) {
   const { component, access } = screens[name];
   return (
-    component && (
-      <Stack.Screen
-        key={name}
-        name={name}
-        component={component}
-        layout={({ children }) => <ScreenLayout access={access}>{children}</ScreenLayout>}
-      />
-    )
+    <Stack.Screen
+      key={name}
+      name={name}
+      component={component}
+      layout={({ children }) => <ScreenLayout access={access}>{children}</ScreenLayout>}
+    />
   );
 }
 

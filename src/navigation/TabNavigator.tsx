@@ -24,19 +24,17 @@ export function TabNavigator() {
       {TAB_NAMES.map((name) => {
         const { component, access } = screens[name];
         return (
-          component && (
-            <Tab.Screen
-              key={name}
-              name={name}
-              component={component}
-              options={{ title: t(`tabs.${name}`) }}
-              layout={({ children }) => (
-                <ScreenLayout access={access} isTab>
-                  {children}
-                </ScreenLayout>
-              )}
-            />
-          )
+          <Tab.Screen
+            key={name}
+            name={name}
+            component={component}
+            options={{ title: t(`tabs.${name}`) }}
+            layout={({ children }) => (
+              <ScreenLayout access={access} isTab>
+                {children}
+              </ScreenLayout>
+            )}
+          />
         );
       })}
     </Tab.Navigator>

@@ -6,7 +6,7 @@ export const APP_SCHEME_PREFIX = 'tilik://';
 
 /** The development client and social sign-in handle these URLs themselves. */
 function isScreenUrl(url: string): boolean {
-  return !/:\/\/\/?(expo-development-client|sign-in-callback)/.test(url);
+  return !/\/(expo-development-client|sign-in-callback)/.test(url);
 }
 
 function toAppUrl(path: string): string {

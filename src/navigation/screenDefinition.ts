@@ -9,7 +9,7 @@ export type ScreenDefinition = {
   parse?: Record<string, (value: string) => unknown>;
   /** Who may open the screen; anyone when omitted. The server enforces its own checks. */
   access?: Access;
-  component?: ComponentType;
+  component: ComponentType;
 };
 
 export type ScreenDefinitions<Params> = Record<keyof Params, ScreenDefinition>;

@@ -19,7 +19,5 @@ export const STACK_NAMES = Object.keys(screens).filter(
 
 export function useVisibleTabNames(): TabName[] {
   const { isStaff } = useSession();
-  return TAB_NAMES.filter(
-    (name) => screens[name].component && (screens[name].access !== 'staff' || isStaff),
-  );
+  return TAB_NAMES.filter((name) => screens[name].access !== 'staff' || isStaff);
 }

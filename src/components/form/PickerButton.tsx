@@ -29,7 +29,11 @@ export function PickerButton({
   }
 
   return (
-    <Touchable aria-label={label} aria-valuetext={valueText ?? placeholder} onPress={openPicker}>
+    <Touchable
+      aria-label={label}
+      accessibilityValue={{ text: valueText ?? placeholder }}
+      onPress={openPicker}
+    >
       <InputFrame isInvalid={isInvalid}>
         <Text color={valueText ? 'foreground' : 'muted'} className="flex-1 py-3">
           {valueText ?? placeholder}

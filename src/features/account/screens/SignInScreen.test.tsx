@@ -11,6 +11,7 @@ import { SignInScreen } from './SignInScreen';
 const session = { token: 'new-token', profile: buildProfile({ role: 'admin' }) };
 
 async function submitCredentials() {
+  stubApi('get', '/auth/providers', { items: [], next_cursor: null });
   renderScreen(<SignInScreen />);
   enterText('Email', ' sri@example.go.id ');
   enterText('Password', 'correct horse');

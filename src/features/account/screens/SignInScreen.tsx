@@ -9,6 +9,7 @@ import { Logo } from '@/components/Logo';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { showToast } from '@/components/Toast';
+import { SocialSignInButtons } from '@/features/social/components/SocialSignInButtons';
 import { useSession } from '@/session/useSession';
 
 import { StaffSignInForm } from '../components/StaffSignInForm';
@@ -44,6 +45,7 @@ export function SignInScreen() {
               {t('signIn.message')}
             </Text>
           </View>
+          <SocialSignInButtons />
           <View className="flex-row items-center gap-3">
             <View className="h-px flex-1 bg-border" />
             <Text role="heading" variant="overline">
