@@ -41,11 +41,13 @@ export function OwnReports() {
     <QueryState query={query} skeleton={<ReportListSkeleton />}>
       {() =>
         queuedItems.length === 0 && (
-          <EmptyState
-            illustration="road"
-            title={t('list.emptyTitle')}
-            message={t('list.emptyMessage')}
-          />
+          <View className="pt-10">
+            <EmptyState
+              illustration="road"
+              title={t('list.emptyTitle')}
+              message={t('list.emptyMessage')}
+            />
+          </View>
         )
       }
     </QueryState>

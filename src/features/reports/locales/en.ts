@@ -25,7 +25,7 @@ export const en = {
     emptyMessage: 'Report a damaged road, a flood or a dead streetlight, and follow it here.',
     sent: 'Sent {{time}}',
     updated: 'Updated {{time}}',
-    unread: 'New update {{time}}',
+    unread: 'New update · {{time}}',
   },
   form: {
     title: 'New report',
@@ -119,6 +119,7 @@ export const en = {
     district: 'District',
     allDistricts: 'All districts',
     reset: 'Reset',
+    showResults: 'Show reports',
     affected: '{{count}} affected',
     emptyMessage: 'Reports from citizens appear here as they arrive.',
     noResultsTitle: 'No matching reports',

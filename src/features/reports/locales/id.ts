@@ -29,7 +29,7 @@ export const id: Translation<typeof en> = {
     emptyMessage: 'Adukan jalan rusak, banjir, atau lampu jalan mati, lalu pantau di sini.',
     sent: 'Dikirim {{time}}',
     updated: 'Diperbarui {{time}}',
-    unread: 'Perkembangan baru {{time}}',
+    unread: 'Perkembangan baru · {{time}}',
   },
   form: {
     title: 'Aduan baru',
@@ -124,6 +124,7 @@ export const id: Translation<typeof en> = {
     district: 'Kecamatan',
     allDistricts: 'Semua kecamatan',
     reset: 'Atur ulang',
+    showResults: 'Tampilkan aduan',
     affected: '{{count}} pelapor',
     emptyMessage: 'Aduan warga muncul di sini begitu diterima.',
     noResultsTitle: 'Tidak ada aduan yang cocok',

@@ -69,9 +69,9 @@ function TimelineStep({ status, entry, isLast }: Step & { isLast: boolean }) {
             <View className="h-3.5 w-3.5 rounded-full border-2 border-muted/50" />
           )}
         </View>
-        {!isLast && <View className="my-0.5 w-0.5 flex-1 rounded-full bg-border" />}
+        {!isLast && <View className="w-0.5 flex-1 rounded-full bg-border" />}
       </View>
-      <View className={clsx('flex-1 pt-0.5', !isLast && 'pb-4')}>
+      <View className={clsx('flex-1 pt-0.5', !isLast && 'pb-5')}>
         {entry ? (
           <>
             <Text variant="label">{label}</Text>

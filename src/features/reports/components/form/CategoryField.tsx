@@ -1,7 +1,7 @@
 import { clsx } from 'clsx';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Field } from '@/components/form/Field';
 import { Icon } from '@/components/Icon';
@@ -12,9 +12,12 @@ import type { ReportForm } from '../../hooks/useReportForm';
 import { categoryIcons, REPORT_CATEGORIES } from '../../reportStyles';
 import { EmergencyNotice } from './EmergencyNotice';
 
+const MAX_THREE_COLUMN_FONT_SCALE = 1.2;
+
 export function CategoryField({ control }: Pick<ReportForm, 'control'>) {
   const { t } = useTranslation(['reports', 'common']);
   const { field, fieldState } = useController({ control, name: 'category' });
+  const hasLargeText = useWindowDimensions().fontScale > MAX_THREE_COLUMN_FONT_SCALE;
 
   return (
     <Field label={t('form.category')} error={fieldState.error?.message}>
@@ -30,7 +33,8 @@ export function CategoryField({ control }: Pick<ReportForm, 'control'>) {
               aria-label={t(`common:category.${category}`)}
               onPress={() => field.onChange(category)}
               className={clsx(
-                'min-h-[66px] min-w-[30%] grow items-center justify-center gap-1 rounded-control border bg-card px-1 py-2',
+                'min-h-[66px] grow items-center justify-center gap-1 rounded-control border bg-card px-1 py-2',
+                hasLargeText ? 'basis-[45%]' : 'basis-[30%]',
                 isSelected ? 'border-accent-text' : 'border-border',
               )}
             >

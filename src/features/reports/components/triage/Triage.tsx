@@ -37,13 +37,13 @@ export function Triage() {
 
   return (
     <TabScreen width="full">
-      <View className="flex-1 flex-row">
-        <View className={isDesktop && !isMap ? 'w-[440px]' : 'flex-1'}>
-          <TriageHeader
-            filterState={filterState}
-            isMap={isMap}
-            onToggleMap={() => setParams({ view: isMap ? undefined : 'map' })}
-          />
+      <TriageHeader
+        filterState={filterState}
+        isMap={isMap}
+        onToggleMap={() => setParams({ view: isMap ? undefined : 'map' })}
+      />
+      <View className={clsx('flex-1 flex-row', isDesktop && 'border-t border-border')}>
+        <View className={isDesktop && !isMap ? 'w-[440px] pt-3' : 'flex-1'}>
           <Results filterState={filterState} selectedId={selectedId} onOpenReport={openReport} />
         </View>
         {isDesktop && (selectedId || !isMap) ? (

@@ -70,7 +70,7 @@ export function TriageFilterSheet({ isVisible, filterState, onClose }: TriageFil
           onPress={() => setFilters({ category: undefined, district: undefined, sort: undefined })}
           className="grow"
         />
-        <Button label={t('common:actions.done')} onPress={onClose} className="grow" />
+        <Button label={t('triage.showResults')} onPress={onClose} className="grow" />
       </View>
     </Sheet>
   );

@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
@@ -27,8 +28,30 @@ export function TriageHeader({ filterState, isMap, onToggleMap }: TriageHeaderPr
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const { filters, setFilters, searchText, setSearchText } = filterState;
 
+  const searchRow = (
+    <View className={clsx('flex-row gap-2', isDesktop ? 'mr-2 w-[400px]' : 'px-4 pb-2')}>
+      <SearchBar
+        className="flex-1"
+        placeholder={t('triage.search')}
+        value={searchText}
+        onChangeText={setSearchText}
+        maxLength={MAX_SEARCH_LENGTH}
+      />
+      <IconButton
+        variant="outlined"
+        icon="options-outline"
+        label={t('triage.filterTitle')}
+        badgeCount={[filters.category, filters.district, filters.sort].filter(Boolean).length}
+        onPress={() => {
+          Keyboard.dismiss();
+          setIsSheetVisible(true);
+        }}
+      />
+    </View>
+  );
   const actions = (
     <View className="flex-row items-center gap-1">
+      {isDesktop && searchRow}
       <Chip
         icon={isMap ? 'list' : 'map-outline'}
         label={t(isMap ? 'triage.showList' : 'triage.showMap')}
@@ -51,25 +74,7 @@ export function TriageHeader({ filterState, isMap, onToggleMap }: TriageHeaderPr
   return (
     <View className="pb-2">
       <ScreenTitle title={t('common:tabs.Reports')} action={actions} />
-      <View className="flex-row gap-2 px-4 pb-2">
-        <SearchBar
-          className="flex-1"
-          placeholder={t('triage.search')}
-          value={searchText}
-          onChangeText={setSearchText}
-          maxLength={MAX_SEARCH_LENGTH}
-        />
-        <IconButton
-          variant="outlined"
-          icon="options-outline"
-          label={t('triage.filterTitle')}
-          badgeCount={[filters.category, filters.district, filters.sort].filter(Boolean).length}
-          onPress={() => {
-            Keyboard.dismiss();
-            setIsSheetVisible(true);
-          }}
-        />
-      </View>
+      {!isDesktop && searchRow}
       {/* A mouse cannot scroll a row sideways. */}
       {isDesktop ? (
         <View className="flex-row flex-wrap gap-x-2 px-4">{statusChips}</View>
