@@ -28,14 +28,13 @@ function listOptions(values: (string | number | null)[]) {
   return distinctValues.map((value) => ({ value, label: value }));
 }
 
-export function FilterSheet({
-  isVisible,
+function FilterForm({
   projects,
   matchCount,
   filters,
   onChange,
   onClose,
-}: FilterSheetProps) {
+}: Omit<FilterSheetProps, 'isVisible'>) {
   const { t } = useTranslation(['projectList', 'common']);
   const districtOptions = useMemo(
     () => listOptions(projects.map(({ district }) => district)),
@@ -47,7 +46,7 @@ export function FilterSheet({
   );
 
   return (
-    <Sheet isVisible={isVisible} title={t('filters.title')} onClose={onClose}>
+    <>
       <Field label={t('filters.category')}>
         <View className="flex-row flex-wrap gap-x-2">
           {PROJECT_CATEGORIES.map((category) => (
@@ -90,6 +89,15 @@ export function FilterSheet({
           className="flex-1"
         />
       </View>
+    </>
+  );
+}
+
+export function FilterSheet({ isVisible, ...formProps }: FilterSheetProps) {
+  const { t } = useTranslation('projectList');
+  return (
+    <Sheet isVisible={isVisible} title={t('filters.title')} onClose={formProps.onClose}>
+      <FilterForm {...formProps} />
     </Sheet>
   );
 }

@@ -1,6 +1,6 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { FLOATING_BUTTON_CLEARANCE } from '@/components/FloatingButton';
 import { useToday } from '@/features/region/hooks/useToday';
@@ -9,6 +9,8 @@ import type { ProjectSummary } from '../services/projectListService';
 import { ProjectCard } from './ProjectCard';
 
 const CONTENT_STYLE = { paddingHorizontal: 10, paddingBottom: FLOATING_BUTTON_CLEARANCE };
+// Each sort or keystroke renders the off-screen cards too. The web's default draws six of them.
+const DRAW_DISTANCE = Platform.OS === 'web' ? 100 : undefined;
 // After a sort, FlashList would otherwise scroll to wherever the first visible card went.
 const VISIBLE_POSITION = { disabled: true };
 
@@ -53,6 +55,7 @@ export function ProjectList({
       )}
       contentContainerStyle={CONTENT_STYLE}
       maintainVisibleContentPosition={VISIBLE_POSITION}
+      drawDistance={DRAW_DISTANCE}
       keyboardShouldPersistTaps="handled"
       {...listProps}
     />

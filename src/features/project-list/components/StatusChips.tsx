@@ -1,4 +1,4 @@
-import type { PropsWithChildren } from 'react';
+import { memo, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -20,24 +20,43 @@ function WrappingRow({ children }: PropsWithChildren) {
   return <View className="flex-row flex-wrap gap-x-2 px-4">{children}</View>;
 }
 
-export function StatusChips({ counts, status, onChange }: StatusChipsProps) {
+interface StatusChipProps {
+  /** Undefined for "All". */
+  status: ProjectStatus | undefined;
+  count: number;
+  isSelected: boolean;
+  onChange: StatusChipsProps['onChange'];
+}
+
+const StatusChip = memo(function StatusChip({
+  status,
+  count,
+  isSelected,
+  onChange,
+}: StatusChipProps) {
   const { t } = useTranslation(['common', 'projectList']);
+  return (
+    <Chip
+      label={`${status ? t(`status.${status}`) : t('projectList:all')} ${formatNumber(count)}`}
+      dotColor={status && statusStyles[status].pinColor}
+      isSelected={isSelected}
+      onPress={() => onChange(isSelected ? undefined : status)}
+    />
+  );
+});
+
+export function StatusChips({ counts, status, onChange }: StatusChipsProps) {
   // A mouse cannot swipe a scrolling row.
   const Row = useIsDesktop() ? WrappingRow : ChipRow;
   return (
     <Row>
-      <Chip
-        label={`${t('projectList:all')} ${formatNumber(counts.all)}`}
-        isSelected={!status}
-        onPress={() => onChange(undefined)}
-      />
-      {PROJECT_STATUSES.map((option) => (
-        <Chip
-          key={option}
-          label={`${t(`status.${option}`)} ${formatNumber(counts[option])}`}
-          dotColor={statusStyles[option].pinColor}
+      {[undefined, ...PROJECT_STATUSES].map((option) => (
+        <StatusChip
+          key={option ?? 'all'}
+          status={option}
+          count={counts[option ?? 'all']}
           isSelected={option === status}
-          onPress={() => onChange(option === status ? undefined : option)}
+          onChange={onChange}
         />
       ))}
     </Row>

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 
 import { useScreenParams, useSetScreenParams } from '@/navigation/hooks';
 
@@ -17,10 +17,13 @@ export function useProjectFilters() {
     isOwnChangeRef.current = false;
   }, [params]);
 
-  function changeFilters(changes: ProjectFilters) {
-    isOwnChangeRef.current = true;
-    setParams(changes);
-  }
+  const changeFilters = useCallback(
+    (changes: ProjectFilters) => {
+      isOwnChangeRef.current = true;
+      setParams(changes);
+    },
+    [setParams],
+  );
 
   function clearFilters() {
     setSearchText('');

@@ -1,19 +1,23 @@
 import { useMemo } from 'react';
 
+import { useFollowedProjectIds } from '@/features/follows/hooks/useFollowedProjectIds';
 import { useSession } from '@/session/useSession';
 
 import type { ProjectSummary } from '../services/projectListService';
 
 export interface ProjectScope {
-  name: 'assigned' | 'drafts';
+  name: 'following' | 'assigned' | 'drafts';
   includes: (project: ProjectSummary) => boolean;
 }
 
 /** The personal filter that the user's role offers, if any. */
 export function useProjectScope(): ProjectScope | undefined {
   const { profile } = useSession();
+  const followedIds = useFollowedProjectIds();
   return useMemo<ProjectScope | undefined>(() => {
     switch (profile?.role) {
+      case 'citizen':
+        return { name: 'following', includes: (project) => followedIds.has(project.id) };
       case 'supervisor':
         return {
           name: 'assigned',
@@ -22,5 +26,5 @@ export function useProjectScope(): ProjectScope | undefined {
       case 'admin':
         return { name: 'drafts', includes: (project) => !project.published };
     }
-  }, [profile]);
+  }, [profile, followedIds]);
 }

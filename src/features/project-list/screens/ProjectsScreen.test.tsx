@@ -7,7 +7,7 @@ import { useSetScreenParams } from '@/navigation/hooks';
 import { selectOption } from '@/testing/fields';
 import { getCurrentRoute, renderScreen } from '@/testing/render';
 import { signInAs } from '@/testing/session';
-import { stubApiFailure } from '@/testing/stubApi';
+import { stubApi, stubApiFailure } from '@/testing/stubApi';
 
 import { buildProjectGrid, stubProjects } from '../testing/stubProjects';
 import { ProjectsScreen } from './ProjectsScreen';
@@ -223,6 +223,17 @@ describe('roles', () => {
     expect(
       screen.queryByRole('button', { name: /Add project|Import|Assigned to me|Drafts|Following/ }),
     ).not.toBeOnTheScreen();
+  });
+
+  test('a citizen filters by Following', async () => {
+    signInAs('citizen');
+    stubApi('get', '/follows', { items: ['Kantor Jatisari'], next_cursor: null });
+    await renderProjects();
+
+    pressButton('Following');
+
+    await screen.findByRole('button', { name: 'All 1' });
+    expect(listNames()).toEqual(['Kantor Jatisari']);
   });
 
   test('a supervisor filters by Assigned to me', async () => {

@@ -12,6 +12,7 @@ import { ScreenTitle } from '@/components/ScreenTitle';
 import { SearchBar } from '@/components/SearchBar';
 import { useRefreshControl } from '@/components/useRefreshControl';
 import { useSession } from '@/session/useSession';
+import type { ProjectStatus } from '@/theme/statusStyles';
 import { useIsDesktop } from '@/theme/useIsDesktop';
 
 import { NoMatchesState, NoProjectsState } from '../components/EmptyStates';
@@ -42,6 +43,10 @@ export function ProjectsScreen() {
   const refreshControl = useRefreshControl(query);
   const hasProjects = allProjects.length > 0;
 
+  const changeStatus = useCallback(
+    (status?: ProjectStatus) => changeFilters({ status }),
+    [changeFilters],
+  );
   const openProject = useCallback(
     ({ id }: ProjectSummary) => navigation.navigate('ProjectDetail', { projectId: id }),
     [navigation],
@@ -89,11 +94,7 @@ export function ProjectsScreen() {
         />
       </View>
       {hasProjects && (
-        <StatusChips
-          counts={statusCounts}
-          status={filters.status}
-          onChange={(status) => changeFilters({ status })}
-        />
+        <StatusChips counts={statusCounts} status={filters.status} onChange={changeStatus} />
       )}
       <QueryState query={query}>
         {() => (
