@@ -25,7 +25,9 @@ test('acceptance check 3: a 45% update puts a late project on track with no new 
 
   await recordProgress(page, project, '45');
 
-  await expect(page.getByText('On track', { exact: true }).first()).toBeVisible();
+  await expect(
+    page.getByText('On track', { exact: true }).filter({ visible: true }).first(),
+  ).toBeVisible();
   expect(project.status).toBe('late');
   expect(await api.send('GET', `/projects/${project.id}`)).toMatchObject({
     status: 'on_track',
@@ -45,7 +47,9 @@ test('acceptance check 12: 100% before the end date completes the project on tar
 
   await recordProgress(page, project, '100');
 
-  await expect(page.getByText('Completed (on target)').first()).toBeVisible();
+  await expect(
+    page.getByText('Completed (on target)').filter({ visible: true }).first(),
+  ).toBeVisible();
   expect(await api.send('GET', `/projects/${project.id}`)).toMatchObject({
     status: 'completed',
     completed_on_target: true,
@@ -98,9 +102,13 @@ test('a supervisor flags a problem and clears it @phone', async ({ page, api, si
   await page.getByRole('button', { name: 'Flag a problem' }).click();
   await page.getByLabel('What is the problem?').fill('Lahan sisi timur belum bebas');
   await page.getByRole('button', { name: 'Flag problem' }).click();
-  await expect(page.getByText('Problematic', { exact: true }).first()).toBeVisible();
+  await expect(
+    page.getByText('Problematic', { exact: true }).filter({ visible: true }).first(),
+  ).toBeVisible();
   await page.getByRole('button', { name: 'Clear the flag' }).click();
   await page.getByRole('button', { name: 'Clear flag' }).click();
 
-  await expect(page.getByText('On track', { exact: true }).first()).toBeVisible();
+  await expect(
+    page.getByText('On track', { exact: true }).filter({ visible: true }).first(),
+  ).toBeVisible();
 });

@@ -99,15 +99,19 @@ export function createCachePersistence(
   }
 
   /** Restores the entries of `ownerId`, and deletes everyone else's from memory and from disk. */
-  function setOwner(ownerId: string): Promise<void> {
+  async function setOwner(ownerId: string): Promise<void> {
     const prefix = `${CACHE_KEY_PREFIX}${ownerId}:`;
-    if (ownerPrefix !== undefined && ownerPrefix !== prefix) void queryClient.resetQueries();
+    const hasOwnerChanged = ownerPrefix !== undefined && ownerPrefix !== prefix;
+    if (hasOwnerChanged) for (const query of queryClient.getQueryCache().getAll()) query.reset();
     ownerPrefix = prefix;
-    return runExclusively(async () => {
+    await runExclusively(async () => {
       summaries.clear();
       const keys = await store.listKeys(CACHE_KEY_PREFIX);
       await Promise.all(keys.map((key) => restoreEntry(key, prefix)));
     });
+    // Only now have the screens disabled the queries that the new owner may not make.
+    if (hasOwnerChanged)
+      void queryClient.refetchQueries({ type: 'active' }, { cancelRefetch: false });
   }
 
   /** Saves each successful result until the returned function is called. */

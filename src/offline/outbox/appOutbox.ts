@@ -21,6 +21,8 @@ export const outbox = createOutbox({
     const { token, profile } = useSessionStore.getState();
     return token && profile ? { userId: profile.id, token } : undefined;
   },
-  isOnline: () => onlineManager.isOnline(),
+  // The server refuses every write until a temporary password is changed.
+  canSend: () =>
+    onlineManager.isOnline() && !useSessionStore.getState().profile?.must_change_password,
   getNow: () => Date.now(),
 });

@@ -36,6 +36,7 @@ function isTransient(error: ItemError): boolean {
     error.status === 408 ||
     error.status === 429 ||
     error.status >= 500 ||
+    hasErrorCode(error, 'password_change_required') ||
     hasErrorCode(error, 'photo_not_found') ||
     hasErrorCode(error, 'too_many_pending_photos')
   );

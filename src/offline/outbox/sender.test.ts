@@ -187,6 +187,18 @@ describe('failures', () => {
     expect(tokens).toEqual(['sari-token', 'new-sari-token']);
   });
 
+  test('a 403 for a temporary password does not fail the item', async () => {
+    const { outbox, transport, getItems } = createTestOutbox();
+    transport.createRecord.mockRejectedValueOnce(
+      buildSendError(403, { code: 'password_change_required' }),
+    );
+    await outbox.enqueueUpdate(BRIDGE, buildUpdateValues(45), []);
+
+    await outbox.flushQueue();
+
+    expect(getItems()).toMatchObject([{ state: 'queued' }]);
+  });
+
   test('nothing is attempted while offline', async () => {
     const { outbox, environment, getSentIds } = createTestOutbox();
     environment.isOnline = false;

@@ -17,7 +17,7 @@ export interface SenderDependencies {
   transport: Transport;
   withLock: WithLock;
   getCredentials: () => Credentials | undefined;
-  isOnline: () => boolean;
+  canSend: () => boolean;
   getNow: () => number;
 }
 
@@ -34,7 +34,7 @@ export interface SenderState {
 const LANES: ItemKind[] = ['update', 'media', 'report'];
 
 export function createSender(dependencies: SenderDependencies) {
-  const { repository, transport, withLock, getCredentials, isOnline, getNow } = dependencies;
+  const { repository, transport, withLock, getCredentials, canSend, getNow } = dependencies;
   const store = createStore<SenderState>(() => ({ progressById: {} }));
   const heldItemIds = new Set<string>();
   const runningLanes = new Map<ItemKind, Promise<void>>();
@@ -48,7 +48,7 @@ export function createSender(dependencies: SenderDependencies) {
 
   function findNextItem(kind: ItemKind): { item: OutboxItem; token: string } | undefined {
     const credentials = getCredentials();
-    if (!credentials || credentials.token === store.getState().rejectedToken || !isOnline()) {
+    if (!credentials || credentials.token === store.getState().rejectedToken || !canSend()) {
       return undefined;
     }
     const { items } = repository.store.getState();

@@ -58,7 +58,7 @@ export class CrashingDevice {
       withLock: createProcessLock(),
       onWrite: () => undefined,
       getCredentials: () => this.credentials,
-      isOnline: () => true,
+      canSend: () => true,
       getNow: () => this.now,
     });
   }

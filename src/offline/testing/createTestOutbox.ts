@@ -31,7 +31,7 @@ export function createTestOutbox() {
     onWrite: () => undefined,
     transport,
     getCredentials: () => environment.credentials,
-    isOnline: () => environment.isOnline,
+    canSend: () => environment.isOnline,
     getNow: () => environment.now,
   });
   return {
