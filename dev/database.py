@@ -11,6 +11,7 @@ from sqlalchemy.exc import ArgumentError, OperationalError
 from sqlmodel import Session
 
 from tilik.database import create_database_engine, migrate_database
+from tilik.imports.models import ImportLock
 from tilik.jobs.models import DailyRun
 from tilik.models import metadata
 from tilik.revisions import CatalogRevision, invalidate_all_projects
@@ -18,7 +19,7 @@ from tilik.revisions import CatalogRevision, invalidate_all_projects
 DEFAULT_DATABASE_URL = "mysql+pymysql://root@127.0.0.1:3306/tilik_dev"
 DATABASE_NAME_SUFFIX = "_dev"
 # Migrations insert the one row of each of these tables.
-SINGLE_ROW_MODELS = (CatalogRevision, DailyRun)
+SINGLE_ROW_MODELS = (CatalogRevision, DailyRun, ImportLock)
 
 
 class DevDatabaseError(Exception):

@@ -24,7 +24,7 @@ from tilik.settings import Settings
 SERVER_URL = make_url(os.environ.get("DATABASE_URL", "mysql://root@127.0.0.1:3306")).set(
     drivername="mysql+pymysql"
 )
-SINGLE_ROW_TABLES = {"catalog_revision", "daily_run"}
+SINGLE_ROW_TABLES = {"catalog_revision", "daily_run", "import_lock"}
 
 hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
 hypothesis_settings.load_profile("seeded")

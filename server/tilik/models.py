@@ -8,6 +8,7 @@ import tilik.cameras.models
 import tilik.comments.models
 import tilik.follows.models
 import tilik.history.models
+import tilik.imports.models
 import tilik.jobs.models
 import tilik.media.models
 import tilik.projects.models

@@ -92,3 +92,10 @@ StaffDep = Annotated[Profile, Depends(require_staff)]
 AdminDep = Annotated[Profile, Depends(require_admin)]
 # For async routes such as uploads: it holds no connection after it has authenticated.
 DetachedProfileDep = Annotated[Profile, Depends(require_detached_profile)]
+
+
+async def require_detached_staff(profile: DetachedProfileDep) -> Profile:
+    return await require_staff(profile)
+
+
+DetachedStaffDep = Annotated[Profile, Depends(require_detached_staff)]

@@ -1,4 +1,4 @@
-from collections.abc import Collection
+from collections.abc import Collection, Sequence
 from decimal import Decimal
 from uuid import UUID
 
@@ -11,7 +11,7 @@ from tilik.alerts.schemas import AlertPage
 from tilik.errors import NotFoundError
 from tilik.pagination import PageRequest, fetch_page
 from tilik.projects.models import Project
-from tilik.push.outbox import PushContent, PushText, enqueue_push
+from tilik.push.outbox import PushContent, PushText, enqueue_pushes
 from tilik.transaction import Transaction
 
 MAX_UNREAD_COUNT = 100
@@ -37,22 +37,18 @@ def create_alerts(
 
 
 def create_late_alerts(
-    transaction: Transaction, project: Project, planned_pct: Decimal, send_push: bool
+    transaction: Transaction, late_projects: Sequence[tuple[Project, Decimal]], send_push: bool
 ) -> None:
-    recipient_ids = {*list_admin_ids(transaction), *project.supervisor_ids}
-    create_alerts(transaction, recipient_ids, AlertKind.PROJECT_LATE, project.id, project.name)
-    if send_push:
-        actual, planned = int(project.actual_pct), int(planned_pct)
-        content = PushContent(
-            url=f"/projects/{project.id}",
-            english=PushText(
-                "Project is late", f"{project.name}: {actual}% actual, {planned}% planned"
-            ),
-            indonesian=PushText(
-                "Proyek terlambat", f"{project.name}: realisasi {actual}%, rencana {planned}%"
-            ),
-        )
-        enqueue_push(transaction, recipient_ids, content)
+    """Alert the admins and supervisors of each (project, planned %) that has become late."""
+    admin_ids = list_admin_ids(transaction)
+    pushes: list[tuple[UUID, PushContent]] = []
+    for project, planned_pct in late_projects:
+        recipient_ids = {*admin_ids, *project.supervisor_ids}
+        create_alerts(transaction, recipient_ids, AlertKind.PROJECT_LATE, project.id, project.name)
+        if send_push:
+            content = _create_late_push(project, planned_pct)
+            pushes += [(recipient_id, content) for recipient_id in recipient_ids]
+    enqueue_pushes(transaction, pushes)
 
 
 def delete_target_alerts(transaction: Transaction, target_id: UUID) -> None:
@@ -85,4 +81,17 @@ def mark_all_alerts_read(transaction: Transaction, recipient: Profile) -> None:
         update(Alert)
         .where(col(Alert.recipient_id) == recipient.id, col(Alert.read) == false())
         .values(read=True)
+    )
+
+
+def _create_late_push(project: Project, planned_pct: Decimal) -> PushContent:
+    actual, planned = int(project.actual_pct), int(planned_pct)
+    return PushContent(
+        url=f"/projects/{project.id}",
+        english=PushText(
+            "Project is late", f"{project.name}: {actual}% actual, {planned}% planned"
+        ),
+        indonesian=PushText(
+            "Proyek terlambat", f"{project.name}: realisasi {actual}%, rencana {planned}%"
+        ),
     )

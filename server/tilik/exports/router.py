@@ -1,8 +1,7 @@
 from fastapi import APIRouter, Request
 from fastapi.concurrency import run_in_threadpool
 
-from tilik.accounts.dependencies import DetachedProfileDep, StaffDep, check_role
-from tilik.accounts.models import Role
+from tilik.accounts.dependencies import DetachedStaffDep, StaffDep
 from tilik.dependencies import ServicesDep, TransactionDep
 from tilik.exports.labels import Language
 from tilik.exports.publisher import get_publisher_name
@@ -18,13 +17,12 @@ router = APIRouter(prefix="/exports", tags=["exports"])
 @router.get("/recap.xlsx", response_class=WorkbookResponse)
 async def export_recap(
     request: Request,
-    profile: DetachedProfileDep,
+    _staff: DetachedStaffDep,
     services: ServicesDep,
     year: Year | None = None,
     language: Language = "id",
 ) -> WorkbookResponse:
     """Export the projects of `year`, or of every year, published or not."""
-    check_role(profile, Role.SUPERVISOR, Role.ADMIN)
     state = await get_catalog(request).get_state()
     projects = [item for item in state.list_snapshots(is_staff=True) if year in (None, item.year)]
     content = await run_in_threadpool(

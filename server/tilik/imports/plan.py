@@ -1,16 +1,14 @@
 """Works out what an import would do, for the preview, the confirmation and the refused rows."""
 
 import datetime as dt
-from collections.abc import Collection
+from collections.abc import Sequence
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy.orm import selectinload
-from sqlmodel import Session, col, select
-
 from tilik.errors import InvalidFieldError
+from tilik.imports.batches import load_projects, lock_projects, split_batches
 from tilik.imports.matching import load_candidates, match_rows
-from tilik.imports.parsed_rows import detect_table_date_order, parse_rows
+from tilik.imports.parsed_rows import ParsedRow, detect_table_date_order, parse_rows
 from tilik.imports.reading.table import Table
 from tilik.imports.row_plan import PlanContext, RowPlan, plan_row
 from tilik.imports.schemas import ImportOptions, RowAction
@@ -50,31 +48,24 @@ def plan_import(
         table, options.defaults, region.time_zone, options.date_order or detected_order
     )
     project_ids = match_rows(rows, load_candidates(transaction.session), table.title_budget_year)
-    projects = load_projects(
-        transaction.session,
-        set(filter(None, project_ids)),
-        for_update,
-    )
+    if for_update:
+        lock_projects(transaction.session, set(filter(None, project_ids)))
     context = PlanContext(
         transaction, options, as_of_date, table.title_budget_year, VillageIndex(region)
     )
     row_plans = [
-        plan_row(context, row, projects.get(project_id) if project_id else None)
-        for row, project_id in zip(rows, project_ids, strict=True)
+        row_plan
+        for batch in split_batches(list(zip(rows, project_ids, strict=True)))
+        for row_plan in _plan_batch(context, batch)
     ]
     return ImportPlan(table, options, as_of_date, detected_order is None, row_plans)
 
 
-def load_projects(
-    session: Session, project_ids: Collection[UUID], for_update: bool
-) -> dict[UUID, Project]:
-    statement = (
-        select(Project)
-        .where(col(Project.id).in_(project_ids))
-        .options(selectinload("*"))
-        # Locks taken in one order cannot deadlock.
-        .order_by(col(Project.id))
-    )
-    if for_update:
-        statement = statement.with_for_update()
-    return {project.id: project for project in session.exec(statement)}
+def _plan_batch(
+    context: PlanContext, matches: Sequence[tuple[ParsedRow, UUID | None]]
+) -> list[RowPlan]:
+    project_ids = [project_id for _, project_id in matches]
+    projects: dict[UUID | None, Project] = {
+        project.id: project for project in load_projects(context.transaction.session, project_ids)
+    }
+    return [plan_row(context, row, projects.get(project_id)) for row, project_id in matches]

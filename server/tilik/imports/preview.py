@@ -47,16 +47,11 @@ def build_preview(plan: ImportPlan) -> ImportPreview:
 
 def calculate_digest(plan: ImportPlan) -> str:
     """Return a hash of what each row does, which changes when someone edits a matched field."""
-    outcomes = [
-        (
-            row.action,
-            row.project and row.project.id,
-            sorted(row.values.items()),
-            _get_old_values(row),
-        )
-        for row in plan.rows
-    ]
-    return hashlib.sha256(to_json([plan.as_of_date, outcomes])).hexdigest()
+    digest = hashlib.sha256(to_json(plan.as_of_date))
+    for row in plan.rows:
+        outcome = (row.action, row.project_id, sorted(row.values.items()), row.old_values)
+        digest.update(to_json(outcome))
+    return digest.hexdigest()
 
 
 def present_problems(
@@ -91,17 +86,11 @@ def _present_row(plan: RowPlan, language: Language) -> ImportRow:
     return ImportRow(
         row_number=row.source.number,
         action=plan.action,
-        project_id=plan.project.id if plan.project else None,
+        project_id=plan.project_id,
         values=ImportValues.model_validate(plan.values),
-        changed_fields=[ImportField(field) for field in plan.changed_fields],
-        old_values=ImportValues.model_validate(_get_old_values(plan))
-        if plan.changed_fields
-        else None,
+        changed_fields=[ImportField(field) for field in plan.old_values],
+        old_values=ImportValues.model_validate(plan.old_values) if plan.old_values else None,
         completion_date=plan.completion_date,
         errors=present_problems(row, row.errors, language),
         warnings=present_problems(row, row.warnings, language),
     )
-
-
-def _get_old_values(plan: RowPlan) -> dict[str, object]:
-    return {field: getattr(plan.project, field) for field in plan.changed_fields}

@@ -4,7 +4,7 @@ from tilik.accounts.dependencies import AdminDep
 from tilik.dependencies import TransactionDep, run_in_transaction
 from tilik.exports.labels import Language
 from tilik.exports.responses import WorkbookResponse
-from tilik.imports import service
+from tilik.imports import bulk_edits, service
 from tilik.imports.plan import plan_import
 from tilik.imports.preview import build_preview
 from tilik.imports.schemas import BulkAssign, BulkPublish, BulkResult, ImportPreview, ImportResult
@@ -57,10 +57,11 @@ async def export_refused_rows(request: Request, upload: UploadDep) -> WorkbookRe
 
 @router.post("/publish")
 def publish_projects(admin: AdminDep, transaction: TransactionDep, body: BulkPublish) -> BulkResult:
-    return BulkResult(project_count=service.publish_projects(transaction, body.project_ids, admin))
+    count = bulk_edits.publish_projects(transaction, body.project_ids, admin)
+    return BulkResult(project_count=count)
 
 
 @router.post("/assign")
 def assign_projects(admin: AdminDep, transaction: TransactionDep, body: BulkAssign) -> BulkResult:
-    count = service.add_supervisors(transaction, body.project_ids, body.supervisor_ids, admin)
+    count = bulk_edits.add_supervisors(transaction, body.project_ids, body.supervisor_ids, admin)
     return BulkResult(project_count=count)

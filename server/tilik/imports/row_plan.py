@@ -7,6 +7,7 @@ from contextlib import contextmanager
 from dataclasses import dataclass
 from decimal import Decimal
 from typing import Any
+from uuid import UUID
 
 from pydantic import ValidationError
 
@@ -49,9 +50,10 @@ class PlanContext:
 @dataclass
 class RowPlan:
     row: ParsedRow
-    project: Project | None
+    project_id: UUID | None
     values: dict[str, Any]
-    changed_fields: list[str] = dataclasses.field(default_factory=list)
+    # The stored value of each field that the row changes.
+    old_values: dict[str, Any] = dataclasses.field(default_factory=dict)
     # Set when the sheet does not say when the work was completed.
     completion_date: dt.date | None = None
     needs_change_reason: bool = False
@@ -63,13 +65,13 @@ class RowPlan:
     def action(self) -> RowAction:
         if self.row.errors:
             return RowAction.REFUSE
-        if self.project is None:
+        if self.project_id is None:
             return RowAction.CREATE
-        return RowAction.UPDATE if self.changed_fields else RowAction.UNCHANGED
+        return RowAction.UPDATE if self.old_values else RowAction.UNCHANGED
 
 
 def plan_row(context: PlanContext, row: ParsedRow, project: Project | None) -> RowPlan:
-    plan = RowPlan(row, project, derive_values(row, project))
+    plan = RowPlan(row, project.id if project else None, derive_values(row, project))
     if project:
         _plan_changes(context, plan, project)
     elif not any(error.code in MATCH_ERROR_CODES for error in row.errors):
@@ -105,7 +107,7 @@ def _plan_changes(context: PlanContext, plan: RowPlan, project: Project) -> None
     if not differences:
         return
 
-    plan.changed_fields.extend(differences)
+    plan.old_values.update((field, getattr(project, field)) for field in differences)
     if "lat" in differences or "lng" in differences:
         warn_if_outside_region(plan.row, plan.values, context.transaction.services.region)
     with _collect_errors(plan):
@@ -125,10 +127,10 @@ def _plan_progress(
     if _has_update_after(project, date):
         parameters = {"pct": project.actual_pct, "date": project.last_update_date}
         plan.row.warnings.append(Problem("actual_pct", "newer_progress_kept", parameters))
-        if _get_actual_pct_on(project, date) == actual_pct:
+        if (project.find_actual_pct(date) or 0) == actual_pct:
             return
     note = plan.values.get("physical_note", "")
-    plan.changed_fields.append("actual_pct")
+    plan.old_values["actual_pct"] = project.actual_pct
     plan.progress = ProgressUpdateCreate(actual_pct=actual_pct, note=note, date=date)
     validate_update(context.transaction, project, plan.progress)
 
@@ -156,11 +158,6 @@ def _choose_progress_date(
 
 def _has_update_after(project: Project, date: dt.date) -> bool:
     return project.last_update_date is not None and project.last_update_date > date
-
-
-def _get_actual_pct_on(project: Project, date: dt.date) -> Decimal:
-    updates = [update for update in project.updates if update.date <= date]
-    return max(updates, key=lambda update: update.sort_key).actual_pct if updates else Decimal(0)
 
 
 @contextmanager

@@ -4,7 +4,7 @@ import datetime as dt
 import math
 from typing import Any
 
-from tilik.geo.region import Region
+from tilik.geo.region import MAX_DISTANCE_OUTSIDE_KM, Region
 from tilik.imports.parsed_rows import ParsedRow
 from tilik.imports.parsing.cells import CellError
 from tilik.imports.parsing.text import find_category, parse_line, shorten_name
@@ -12,7 +12,6 @@ from tilik.imports.problems import Problem
 from tilik.imports.schemas import ImportValues
 from tilik.imports.villages import VillageIndex, extract_village_name
 from tilik.projects.models import Project, ProjectCategory
-from tilik.projects.service import MAX_DISTRICT_DISTANCE_KM
 
 MAX_NAME_LENGTH = 150
 # About 11 cm. A spreadsheet does not keep every digit of a coordinate.
@@ -51,7 +50,7 @@ def fill_new_project(row: ParsedRow, values: dict[str, Any], villages: VillageIn
 def warn_if_outside_region(row: ParsedRow, values: dict[str, Any], region: Region) -> None:
     if "lat" in values and "lng" in values:
         distance_km = region.calculate_distance_outside_km(values["lat"], values["lng"])
-        if distance_km > MAX_DISTRICT_DISTANCE_KM:
+        if distance_km > MAX_DISTANCE_OUTSIDE_KM:
             parameters = {"distance_km": round(distance_km), "region": region.name}
             row.warnings.append(Problem("coordinates", "outside_region", parameters))
 
@@ -109,7 +108,7 @@ def _locate_by_village(row: ParsedRow, values: dict[str, Any], villages: Village
         row.errors.append(Problem(field, error.code, {"text": text}))
         return
     values["lat"], values["lng"] = village.lat, village.lng
-    place_name = f"{village.name}, {village.district}"
+    village_label = f"{village.name}, {village.district}"
     if "address" not in row.values:
-        values["address"] = place_name
-    row.warnings.append(Problem(field, "approximate_location", {"village": place_name}))
+        values["address"] = village_label
+    row.warnings.append(Problem(field, "approximate_location", {"village": village_label}))

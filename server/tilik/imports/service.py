@@ -1,4 +1,4 @@
-"""Applies an import, and publishes or assigns its projects, through the project services."""
+"""Applies an import through the project services."""
 
 from collections.abc import Sequence
 from uuid import UUID
@@ -6,18 +6,17 @@ from uuid import UUID
 from tilik.accounts.models import Profile
 from tilik.accounts.service import list_admin_ids
 from tilik.errors import ConflictError, InvalidFieldError
-from tilik.imports.plan import load_projects, plan_import
+from tilik.imports.batches import load_projects, split_batches
+from tilik.imports.models import ImportLock
+from tilik.imports.plan import plan_import
 from tilik.imports.preview import calculate_digest
 from tilik.imports.reading.table import Table
 from tilik.imports.row_plan import RowPlan
 from tilik.imports.schemas import ImportOptions, ImportResult, RowAction
-from tilik.jobs.models import DailyRun
 from tilik.progress.service import add_update
 from tilik.projects.models import Project
-from tilik.projects.rules import ProjectStatus
-from tilik.projects.schemas import ProjectUpdate
-from tilik.projects.service import apply_edit, create_project, update_project
-from tilik.projects.status import refresh_status
+from tilik.projects.service import add_project, apply_edit
+from tilik.projects.status import refresh_statuses
 from tilik.push.outbox import PushContent, PushText, enqueue_push
 from tilik.transaction import Transaction
 
@@ -26,9 +25,8 @@ def confirm_import(
     transaction: Transaction, table: Table, options: ImportOptions, admin: Profile
 ) -> ImportResult:
     """Write every valid row. The file is planned again, so nothing is kept from the preview."""
-    # The daily job's row serializes bulk writes, so a repeated request finds the projects of
-    # the first and does not add them twice.
-    transaction.session.get(DailyRun, 1, with_for_update=True)
+    # A repeated request waits here, then finds the first one's projects and adds none twice.
+    transaction.session.get(ImportLock, 1, with_for_update=True)
     plan = plan_import(transaction, table, options, for_update=True)
     if options.digest not in (None, calculate_digest(plan)):
         raise ConflictError("preview_outdated", "the projects changed after the preview")
@@ -36,87 +34,60 @@ def confirm_import(
         message = "change_reason is required to change a published project's dates or amounts"
         raise InvalidFieldError("change_reason", "required", message)
 
-    updated_rows = plan.list_rows(RowAction.UPDATE)
-    already_late_ids = {
-        row.project.id
-        for row in updated_rows
-        if row.project and row.project.status is ProjectStatus.LATE
-    }
-    # One flush at the commit sends each table's rows as a batch.
-    with transaction.session.no_autoflush:
-        created = [
-            create_project(transaction, row.new_project, admin, send_push=False)
-            for row in plan.list_rows(RowAction.CREATE)
-            if row.new_project
-        ]
-        updated = [
-            _apply_changes(transaction, row, row.project, admin)
-            for row in updated_rows
-            if row.project
-        ]
-    newly_late = [
-        project
-        for project in (*created, *updated)
-        if project.status is ProjectStatus.LATE and project.id not in already_late_ids
-    ]
-    if created or updated:
-        _enqueue_summary_push(transaction, len(created), len(updated), newly_late)
-    return ImportResult(
-        created_ids=[project.id for project in created],
-        updated_ids=[project.id for project in updated],
+    result = ImportResult(
+        created_ids=[],
+        updated_ids=[],
         unchanged_count=len(plan.list_rows(RowAction.UNCHANGED)),
         refused_count=len(plan.list_rows(RowAction.REFUSE)),
     )
+    # The supervisors of each project that became late.
+    late_supervisor_ids: list[list[UUID]] = []
+    for batch in split_batches(plan.rows):
+        updated = _update_projects(transaction, batch, admin)
+        created = _create_projects(transaction, batch, admin)
+        late_projects = refresh_statuses(transaction, created + updated, send_late_pushes=False)
+        # The session keeps an object in memory until it is flushed.
+        transaction.session.flush()
+        result.created_ids += [project.id for project in created]
+        result.updated_ids += [project.id for project in updated]
+        late_supervisor_ids += [project.supervisor_ids for project in late_projects]
+    if result.created_ids or result.updated_ids:
+        _enqueue_summary_push(transaction, result, late_supervisor_ids)
+    return result
 
 
-def publish_projects(transaction: Transaction, project_ids: Sequence[UUID], admin: Profile) -> int:
-    projects = _lock_projects(transaction, project_ids)
-    with transaction.session.no_autoflush:
-        for project in projects:
-            update_project(transaction, project, ProjectUpdate(published=True), admin)
-    return len(projects)
+def _create_projects(
+    transaction: Transaction, rows: Sequence[RowPlan], admin: Profile
+) -> list[Project]:
+    return [
+        add_project(transaction, row.new_project, admin)
+        for row in rows
+        if row.action is RowAction.CREATE and row.new_project
+    ]
 
 
-def add_supervisors(
-    transaction: Transaction,
-    project_ids: Sequence[UUID],
-    supervisor_ids: Sequence[UUID],
-    admin: Profile,
-) -> int:
-    projects = _lock_projects(transaction, project_ids)
-    with transaction.session.no_autoflush:
-        for project in projects:
-            all_ids = list(dict.fromkeys([*project.supervisor_ids, *supervisor_ids]))
-            # The sum of two valid lists may pass the limit of one request body.
-            body = ProjectUpdate.model_construct(supervisor_ids=all_ids)
-            update_project(transaction, project, body, admin)
-    return len(projects)
-
-
-def _lock_projects(transaction: Transaction, project_ids: Sequence[UUID]) -> list[Project]:
-    projects = load_projects(transaction.session, project_ids, for_update=True)
-    return list(projects.values())
-
-
-def _apply_changes(
-    transaction: Transaction, row: RowPlan, project: Project, admin: Profile
-) -> Project:
-    if row.edit:
-        apply_edit(transaction, project, row.edit, admin)
-    if row.progress:
-        add_update(transaction, project, row.progress, admin)
-    refresh_status(transaction, project, send_push=False)
-    return project
+def _update_projects(
+    transaction: Transaction, rows: Sequence[RowPlan], admin: Profile
+) -> list[Project]:
+    rows_by_project = {row.project_id: row for row in rows if row.action is RowAction.UPDATE}
+    projects = load_projects(transaction.session, rows_by_project)
+    for project in projects:
+        row = rows_by_project[project.id]
+        if row.edit:
+            apply_edit(transaction, project, row.edit, admin)
+        if row.progress:
+            add_update(transaction, project, row.progress, admin)
+    return projects
 
 
 def _enqueue_summary_push(
-    transaction: Transaction, created_count: int, updated_count: int, newly_late: list[Project]
+    transaction: Transaction, result: ImportResult, late_supervisor_ids: list[list[UUID]]
 ) -> None:
     """Send one push to everyone who would otherwise get one for each late project."""
-    supervisor_ids = {item for project in newly_late for item in project.supervisor_ids}
-    late_count = len(newly_late)
+    created_count, updated_count = len(result.created_ids), len(result.updated_ids)
+    late_count = len(late_supervisor_ids)
     content = PushContent(
-        url="/alerts" if newly_late else "/projects",
+        url="/alerts" if late_count else "/projects",
         english=PushText(
             "Projects imported",
             f"{created_count} new, {updated_count} updated, {late_count} became late",
@@ -126,4 +97,4 @@ def _enqueue_summary_push(
             f"{created_count} baru, {updated_count} diperbarui, {late_count} menjadi terlambat",
         ),
     )
-    enqueue_push(transaction, {*list_admin_ids(transaction), *supervisor_ids}, content)
+    enqueue_push(transaction, set(list_admin_ids(transaction)).union(*late_supervisor_ids), content)

@@ -2,7 +2,7 @@
 
 import datetime as dt
 from collections import defaultdict
-from collections.abc import Mapping, Sequence
+from collections.abc import Iterator, Mapping, Sequence
 from decimal import Decimal
 from typing import Any
 from uuid import UUID
@@ -16,7 +16,7 @@ from tilik.projects.models import ProgressUpdate, Project, ProjectCategory
 from tilik.projects.rules import ProjectStatus
 from tilik.projects.snapshots import ProjectSnapshot
 from tilik.services import Services
-from tilik.transaction import Transaction
+from tilik.transaction import Transaction, open_transaction
 
 JsonObject = dict[str, Any]
 ProgressByDate = Mapping[dt.date, Decimal]
@@ -30,21 +30,23 @@ SECTORS = {
 }
 
 
-def write_package(transaction: Transaction, projects: Sequence[ProjectSnapshot]) -> bytes:
-    services = transaction.services
-    progress = _load_progress(transaction)
+def write_package(services: Services, projects: Sequence[ProjectSnapshot]) -> Iterator[bytes]:
+    """Yield the JSON a project at a time: the whole package takes 150 MB as dictionaries."""
+    with open_transaction(services) as transaction:
+        progress = _load_progress(transaction)
     authority = {"id": "department", "name": get_publisher_name(services)}
     package = {
-        "uri": f"{services.settings.public_url.rstrip('/')}/open-data/oc4ids.json",
+        "uri": f"{services.settings.public_url}/open-data/oc4ids.json",
         "version": "0.9",
         "publishedDate": max((project.updated_at for project in projects), default=transaction.now),
         "publisher": {"name": authority["name"]},
-        "projects": [
-            _build_project(services, project, progress[project.id], authority)
-            for project in projects
-        ],
+        "projects": [],
     }
-    return to_json(package)
+    yield to_json(package).removesuffix(b"]}")
+    for index, project in enumerate(projects):
+        item = _build_project(services, project, progress[project.id], authority)
+        yield (b"," if index else b"") + to_json(item)
+    yield b"]}"
 
 
 def _load_progress(transaction: Transaction) -> dict[UUID, dict[dt.date, Decimal]]:
@@ -60,6 +62,7 @@ def _load_progress(transaction: Transaction) -> dict[UUID, dict[dt.date, Decimal
             col(ProgressUpdate.recorded_at),
             col(ProgressUpdate.sequence_number),
         )
+        .execution_options(yield_per=1000)
     )
     progress: dict[UUID, dict[dt.date, Decimal]] = defaultdict(dict)
     for project_id, date, actual_pct in transaction.session.connection().execute(statement):

@@ -7,7 +7,6 @@ from tilik.open_data.oc4ids import write_package
 from tilik.open_data.projects_csv import write_projects_csv
 from tilik.projects.catalog import CatalogState, get_catalog
 from tilik.projects.snapshots import ProjectSnapshot
-from tilik.transaction import open_transaction
 
 router = APIRouter(prefix="/open-data", tags=["open data"])
 
@@ -25,9 +24,9 @@ class CsvResponse(Response):
 
 @router.get("/projects.csv", response_class=CsvResponse)
 async def get_projects_csv(request: Request, services: ServicesDep) -> Response:
-    web_url = f"{services.settings.public_url.rstrip('/')}/app"
-    cached = await get_catalog(request).get_derived_response(
-        "projects.csv", lambda state: write_projects_csv(_list_published(state), web_url)
+    web_url = f"{services.settings.public_url}/app"
+    cached = await get_catalog(request).get_feed(
+        "projects.csv", lambda state: [write_projects_csv(_list_published(state), web_url)]
     )
     response = cached.create_response(request)
     response.headers.update(PUBLIC_HEADERS | CSV_HEADERS)
@@ -37,12 +36,9 @@ async def get_projects_csv(request: Request, services: ServicesDep) -> Response:
 @router.get("/oc4ids.json", response_model=dict[str, Any])
 async def get_oc4ids_package(request: Request, services: ServicesDep) -> Response:
     """Return a project package of the Open Contracting for Infrastructure Data Standard 0.9.5."""
-
-    def serialize_package(state: CatalogState) -> bytes:
-        with open_transaction(services) as transaction:
-            return write_package(transaction, _list_published(state))
-
-    cached = await get_catalog(request).get_derived_response("oc4ids.json", serialize_package)
+    cached = await get_catalog(request).get_feed(
+        "oc4ids.json", lambda state: write_package(services, _list_published(state))
+    )
     response = cached.create_response(request)
     response.headers.update(PUBLIC_HEADERS)
     return response

@@ -9,13 +9,9 @@ from tilik.projects.models import Assignment, Project
 from tilik.transaction import Transaction
 
 
-def assign_supervisors(
-    transaction: Transaction, project: Project, supervisor_ids: Collection[UUID]
-) -> None:
+def assign_supervisors(project: Project, supervisor_ids: Collection[UUID]) -> None:
     """Make `supervisor_ids` the project's whole set of supervisors."""
     added_ids = set(supervisor_ids) - set(project.supervisor_ids)
-    if added_ids:
-        _check_active_supervisors(transaction, added_ids)
     project.assignments = [
         *(item for item in project.assignments if item.supervisor_id in supervisor_ids),
         *(Assignment(project_id=project.id, supervisor_id=added_id) for added_id in added_ids),
@@ -29,7 +25,9 @@ def remove_supervisor_assignments(transaction: Transaction, supervisor_id: UUID)
     transaction.session.exec(delete(Assignment).where(is_assigned))
 
 
-def _check_active_supervisors(transaction: Transaction, profile_ids: set[UUID]) -> None:
+def check_active_supervisors(transaction: Transaction, profile_ids: set[UUID]) -> None:
+    if not profile_ids:
+        return
     statement = select(Profile.id).where(
         col(Profile.id).in_(profile_ids), Profile.role == Role.SUPERVISOR, col(Profile.active)
     )

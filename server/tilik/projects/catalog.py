@@ -2,7 +2,7 @@
 
 import asyncio
 import datetime as dt
-from collections.abc import Callable, Collection, Hashable
+from collections.abc import Awaitable, Callable, Collection, Hashable, Iterable
 from concurrent.futures import ThreadPoolExecutor
 from dataclasses import dataclass, field
 from typing import TypeVar
@@ -10,6 +10,7 @@ from uuid import UUID
 
 from cachetools import LRUCache
 from fastapi import Request
+from fastapi.concurrency import run_in_threadpool
 
 from tilik.cached_response import CachedResponse
 from tilik.dependencies import run_in_transaction
@@ -69,6 +70,7 @@ class Catalog:
         # One request rebuilds while the others wait for its result.
         self._state_lock = asyncio.Lock()
         self._response_lock = asyncio.Lock()
+        self._feed_lock = asyncio.Lock()
         self._detail_lock = asyncio.Lock()
 
     async def get_state(self) -> CatalogState:
@@ -86,16 +88,21 @@ class Catalog:
         self, key: Hashable, build: Callable[[CatalogState], bytes]
     ) -> CachedResponse:
         """Return the JSON that `build` makes of the current state. `key` names its audience."""
-        state = await self.get_state()
-        if response := state.responses.get(key):
-            return response
-        async with self._response_lock:
-            state = self._state
-            if key not in state.responses:
-                state.responses[key] = await self._rebuild(
-                    lambda: CachedResponse.from_json(build(state))
-                )
-            return state.responses[key]
+        return await self._get_response(
+            key,
+            lambda state: self._rebuild(lambda: CachedResponse.from_json(build(state))),
+            self._response_lock,
+        )
+
+    async def get_feed(
+        self, key: Hashable, write: Callable[[CatalogState], Iterable[bytes]]
+    ) -> CachedResponse:
+        """Like `get_derived_response`, for a body that takes seconds: it delays no other read."""
+        return await self._get_response(
+            key,
+            lambda state: run_in_threadpool(lambda: CachedResponse.from_chunks(write(state))),
+            self._feed_lock,
+        )
 
     async def get_list(self, is_staff: bool) -> CachedResponse:
         return await self.get_derived_response(
@@ -116,6 +123,21 @@ class Catalog:
                     request, lambda transaction: _serialize_detail(transaction, project_id)
                 )
             return self._details[key]
+
+    async def _get_response(
+        self,
+        key: Hashable,
+        build: Callable[[CatalogState], Awaitable[CachedResponse]],
+        lock: asyncio.Lock,
+    ) -> CachedResponse:
+        state = await self.get_state()
+        if response := state.responses.get(key):
+            return response
+        async with lock:
+            state = self._state
+            if key not in state.responses:
+                state.responses[key] = await build(state)
+            return state.responses[key]
 
     async def _rebuild(self, work: Callable[[], Result]) -> Result:
         return await asyncio.wrap_future(self._rebuild_executor.submit(work))

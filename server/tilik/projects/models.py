@@ -125,3 +125,8 @@ class Project(SQLModel, table=True):
     def year(self) -> int:
         """The year that the project is listed and summed under."""
         return self.budget_year or self.start_date.year
+
+    def find_actual_pct(self, date: dt.date) -> Decimal | None:
+        """Return the progress that was current on `date`, or None before the first update."""
+        updates = [update for update in self.updates if update.date <= date]
+        return max(updates, key=lambda update: update.sort_key).actual_pct if updates else None

@@ -15,13 +15,14 @@ from tilik.errors import (
     IdConflictError,
     InvalidFieldsError,
 )
+from tilik.geo.region import MAX_DISTANCE_OUTSIDE_KM
 from tilik.history.models import ChangeKind
 from tilik.history.service import REASON_REQUIRED_FIELDS, record_changes, record_event
 from tilik.media.service import delete_project_files
 from tilik.progress.schemas import ProgressUpdateCreate
 from tilik.progress.service import add_update
 from tilik.projects.access import check_can_record
-from tilik.projects.assignments import assign_supervisors
+from tilik.projects.assignments import assign_supervisors, check_active_supervisors
 from tilik.projects.models import Project, SchedulePoint
 from tilik.projects.rules import PlanPoint, Schedule, create_linear_schedule
 from tilik.projects.schemas import (
@@ -35,7 +36,6 @@ from tilik.projects.validation import find_money_errors, find_schedule_errors
 from tilik.transaction import Transaction
 
 SUPERVISOR_FIELDS = {"problem_flag", "problem_note", "version"}
-MAX_DISTRICT_DISTANCE_KM = 10
 
 
 @dataclass(frozen=True)
@@ -75,10 +75,16 @@ def create_project_once(transaction: Transaction, body: ProjectCreate, author: P
     return project
 
 
-def create_project(
-    transaction: Transaction, body: ProjectCreate, author: Profile, send_push: bool = True
-) -> Project:
+def create_project(transaction: Transaction, body: ProjectCreate, author: Profile) -> Project:
+    project = add_project(transaction, body, author)
+    refresh_status(transaction, project)
+    return project
+
+
+def add_project(transaction: Transaction, body: ProjectCreate, author: Profile) -> Project:
+    """Validate and add a project. Call `refresh_status` afterwards."""
     schedule = validate_new_project(body, transaction.today)
+    check_active_supervisors(transaction, set(body.supervisor_ids))
     project = Project(
         **body.model_dump(exclude={"schedule", "supervisor_ids", "actual_pct", "actual_date"}),
         ever_published=body.published,
@@ -90,7 +96,7 @@ def create_project(
     )
     _set_district(transaction, project)
     _set_schedule(project, schedule)
-    assign_supervisors(transaction, project, body.supervisor_ids)
+    assign_supervisors(project, body.supervisor_ids)
     if body.actual_pct:
         first_update = ProgressUpdateCreate(
             actual_pct=body.actual_pct, note=body.physical_note, date=body.actual_date
@@ -99,7 +105,6 @@ def create_project(
     transaction.session.add(project)
     if project.published:
         record_event(transaction, project, ChangeKind.PUBLISHED, author)
-    refresh_status(transaction, project, send_push)
     return project
 
 
@@ -146,7 +151,10 @@ def update_project(
     check_can_record(project, editor)
     if not editor.is_admin and (admin_fields := body.model_fields_set - SUPERVISOR_FIELDS):
         raise ForbiddenError(f"only an admin may change {', '.join(sorted(admin_fields))}")
-    apply_edit(transaction, project, validate_edit(project, body), editor)
+    edit = validate_edit(project, body)
+    added_supervisor_ids = set(body.supervisor_ids or ()) - set(project.supervisor_ids)
+    check_active_supervisors(transaction, added_supervisor_ids)
+    apply_edit(transaction, project, edit, editor)
     refresh_status(transaction, project)
 
 
@@ -161,7 +169,7 @@ def apply_edit(
         if field == "schedule":
             _set_schedule(project, value)
         elif field == "supervisor_ids":
-            assign_supervisors(transaction, project, value)
+            assign_supervisors(project, value)
         else:
             setattr(project, field, value)
     _set_district(transaction, project)
@@ -207,5 +215,5 @@ def _set_schedule(project: Project, schedule: Schedule) -> None:
 def _set_district(transaction: Transaction, project: Project) -> None:
     region = transaction.services.region
     project.district = None
-    if region.calculate_distance_outside_km(project.lat, project.lng) <= MAX_DISTRICT_DISTANCE_KM:
+    if region.calculate_distance_outside_km(project.lat, project.lng) <= MAX_DISTANCE_OUTSIDE_KM:
         project.district = region.find_nearest_village(project.lat, project.lng).district

@@ -1,6 +1,7 @@
 """Registers devices, and writes pushes in the transaction that causes them."""
 
-from collections.abc import Collection
+from collections import defaultdict
+from collections.abc import Collection, Iterable
 from dataclasses import dataclass
 from uuid import UUID
 
@@ -59,22 +60,33 @@ def register_device(
 def enqueue_push(
     transaction: Transaction, recipient_ids: Collection[UUID], content: PushContent
 ) -> None:
+    enqueue_pushes(transaction, [(recipient_id, content) for recipient_id in recipient_ids])
+
+
+def enqueue_pushes(transaction: Transaction, pushes: Iterable[tuple[UUID, PushContent]]) -> None:
+    """Enqueue each (recipient ID, content) for that recipient's devices, with one query."""
+    contents_by_recipient: dict[UUID, list[PushContent]] = defaultdict(list)
+    for recipient_id, content in pushes:
+        contents_by_recipient[recipient_id].append(content)
+    if not contents_by_recipient:
+        return
     devices = transaction.session.exec(
-        select(Device.id, Device.language)
-        .join(SessionToken)
+        select(SessionToken.profile_id, Device.id, Device.language)
+        .join(Device)
         .where(
-            col(SessionToken.profile_id).in_(recipient_ids),
+            col(SessionToken.profile_id).in_(contents_by_recipient),
             SessionToken.expires_at > transaction.now,
         )
     ).all()
-    for device_id, language in devices:
-        text = content.english if language == Language.ENGLISH else content.indonesian
-        transaction.session.add(
-            OutboxMessage(
-                device_id=device_id,
-                title=text.title[:MAX_TITLE_LENGTH],
-                body=text.body[:MAX_BODY_LENGTH],
-                url=content.url,
-                due_at=transaction.now,
+    for recipient_id, device_id, language in devices:
+        for content in contents_by_recipient[recipient_id]:
+            text = content.english if language == Language.ENGLISH else content.indonesian
+            transaction.session.add(
+                OutboxMessage(
+                    device_id=device_id,
+                    title=text.title[:MAX_TITLE_LENGTH],
+                    body=text.body[:MAX_BODY_LENGTH],
+                    url=content.url,
+                    due_at=transaction.now,
+                )
             )
-        )

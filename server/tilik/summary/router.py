@@ -2,11 +2,9 @@ from fastapi import APIRouter, Request, Response
 
 from tilik.accounts.dependencies import (
     OPTIONAL_BEARER,
-    DetachedProfileDep,
-    check_role,
+    DetachedStaffDep,
     find_staff_viewer,
 )
-from tilik.accounts.models import Role
 from tilik.projects.catalog import CatalogState, get_catalog
 from tilik.schemas import Year
 from tilik.summary.attention import list_attention_items
@@ -35,10 +33,9 @@ async def get_summary(request: Request, year: Year | None = None) -> Response:
 
 @router.get("/attention", response_model=AttentionList)
 async def list_attention(
-    request: Request, profile: DetachedProfileDep, year: Year | None = None
+    request: Request, _staff: DetachedStaffDep, year: Year | None = None
 ) -> Response:
     """List the unfinished projects of `year`, or of every year, that need attention."""
-    check_role(profile, Role.SUPERVISOR, Role.ADMIN)
 
     def serialize_items(state: CatalogState) -> bytes:
         projects = [item for item in state.list_snapshots(True) if year in (None, item.year)]
