@@ -4,37 +4,44 @@ import { useScreenParams, useSetScreenParams } from '@/navigation/hooks';
 
 import { parseFilters, type ProjectFilters } from '../utils/parseFilters';
 
-/** Filters are the route's params, so a link can preset them and a reload keeps them. */
+// New params render every navigator again, so they follow after the list has been drawn.
+const PARAMS_DELAY_MS = 250;
+
+/** Filters are mirrored in the route's params, so a link can preset them and a reload keeps them. */
 export function useProjectFilters() {
   const params = useScreenParams<'Projects'>();
   const setParams = useSetScreenParams<'Projects'>();
+  const [filters, setFilters] = useState(() => parseFilters(params));
   const [searchText, setSearchText] = useState('');
-  const isOwnChangeRef = useRef(false);
+  const isOwnChangeRef = useRef(true);
 
-  // A link, such as a figure in Summary, promises a count that old search text would reduce.
   useEffect(() => {
-    if (!isOwnChangeRef.current) setSearchText('');
+    if (!isOwnChangeRef.current) {
+      setFilters(parseFilters(params));
+      // A link, such as a figure in Summary, promises a count that old search text would reduce.
+      setSearchText('');
+    }
     isOwnChangeRef.current = false;
   }, [params]);
 
-  const changeFilters = useCallback(
-    (changes: ProjectFilters) => {
+  useEffect(() => {
+    if (JSON.stringify(filters) === JSON.stringify(parseFilters(params))) return;
+    const timer = setTimeout(() => {
       isOwnChangeRef.current = true;
-      setParams(changes);
-    },
-    [setParams],
+      setParams(filters);
+    }, PARAMS_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [filters, params, setParams]);
+
+  const changeFilters = useCallback(
+    (changes: ProjectFilters) => setFilters((current) => ({ ...current, ...changes })),
+    [],
   );
 
   function clearFilters() {
     setSearchText('');
-    changeFilters({
-      status: undefined,
-      category: undefined,
-      district: undefined,
-      year: undefined,
-      scope: undefined,
-    });
+    setFilters(({ sort }) => parseFilters({ sort }));
   }
 
-  return { filters: parseFilters(params), searchText, setSearchText, changeFilters, clearFilters };
+  return { filters, searchText, setSearchText, changeFilters, clearFilters };
 }

@@ -32,8 +32,14 @@ export function useProjectResults({
   const query = useProjectsQuery();
   const allProjects = query.data ?? NO_PROJECTS;
 
-  // Each step is cached, so a keystroke filters without sorting again.
-  const sorted = useMemo(() => sortProjects(allProjects, sort), [allProjects, sort]);
+  // Each step is cached, so that neither a keystroke nor a change of order sorts again.
+  const sorted = useMemo(
+    () => ({
+      deviation: sortProjects(allProjects, 'deviation'),
+      end_date: sortProjects(allProjects, 'end_date'),
+    }),
+    [allProjects],
+  )[sort];
   const matches = useMemo(
     () => filterProjects(sorted, { searchText, category, district, year, isInScope }),
     [sorted, searchText, category, district, year, isInScope],

@@ -3,12 +3,10 @@ import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 
-import { Button } from '@/components/Button';
 import { FloatingButton } from '@/components/FloatingButton';
 import { IconButton } from '@/components/IconButton';
 import { QueryState } from '@/components/QueryState';
 import { TabScreen } from '@/components/Screen';
-import { ScreenTitle } from '@/components/ScreenTitle';
 import { SearchBar } from '@/components/SearchBar';
 import { useRefreshControl } from '@/components/useRefreshControl';
 import { useSession } from '@/session/useSession';
@@ -18,6 +16,7 @@ import { useIsDesktop } from '@/theme/useIsDesktop';
 import { NoMatchesState, NoProjectsState } from '../components/EmptyStates';
 import { FilterSheet } from '../components/FilterSheet';
 import { ProjectList } from '../components/ProjectList';
+import { ProjectsTitle } from '../components/ProjectsTitle';
 import { ResultsHeader } from '../components/ResultsHeader';
 import { StatusChips } from '../components/StatusChips';
 import { useProjectFilters } from '../hooks/useProjectFilters';
@@ -26,7 +25,7 @@ import { useProjectScope } from '../hooks/useProjectScope';
 import type { ProjectSummary } from '../services/projectListService';
 
 export function ProjectsScreen() {
-  const { t } = useTranslation(['projectList', 'common']);
+  const { t } = useTranslation('projectList');
   const navigation = useNavigation();
   const { isAdmin } = useSession();
   const isDesktop = useIsDesktop();
@@ -54,27 +53,7 @@ export function ProjectsScreen() {
 
   return (
     <TabScreen>
-      <ScreenTitle
-        title={t('common:tabs.Projects')}
-        action={
-          <View className="flex-row flex-wrap gap-x-3">
-            {isAdmin && (
-              <Button
-                variant="text"
-                icon="cloud-upload-outline"
-                label={t('import')}
-                onPress={() => navigation.navigate('Import')}
-              />
-            )}
-            <Button
-              variant="text"
-              icon="stats-chart"
-              label={t('summary')}
-              onPress={() => navigation.navigate('Summary', { year: filters.year })}
-            />
-          </View>
-        }
-      />
+      <ProjectsTitle year={filters.year} />
       <View className="flex-row items-center gap-2.5 px-4 pb-2">
         <SearchBar
           value={searchText}
