@@ -19,7 +19,7 @@ from dev.database import (
     reserve_temporary_database,
 )
 from dev.stand_ins.clock import SettableClock
-from dev.stand_ins.identity_provider import list_app_redirect_uris, run_identity_providers
+from dev.stand_ins.identity_provider import APP_REDIRECT_URIS, run_identity_providers
 from dev.stand_ins.push_sender import RecordingPushSender
 from tilik.files.storage import DiskFileStorage
 from tilik.geo.region import load_region
@@ -48,7 +48,7 @@ def open_dev_services(storage: Storage, public_url: str) -> Iterator[DevServices
             secret_key=SecretStr(secrets.token_hex(32)),
             media_directory=_open_media_directory(stack, storage, engine),
             allow_http_cameras=True,
-            app_redirect_uris=list_app_redirect_uris(public_url),
+            app_redirect_uris=APP_REDIRECT_URIS,
         )
         yield DevServices(
             settings=settings,

@@ -15,18 +15,11 @@ from tilik.social.openid import OpenIdProvider
 from tilik.social.providers import get_callback_url
 
 SERVER_PATH = Path(__file__).parent / "openid" / "server.mjs"
-# Expo takes the first free port from 8081.
-METRO_PORTS = range(8081, 8091)
-
-
-def list_app_redirect_uris(public_url: str) -> list[str]:
-    """Return the sign-in return URIs of a development build, Expo Go and Metro's web version."""
-    host = urlsplit(public_url).hostname
-    return [
-        "tilik://sign-in-callback",
-        *(f"exp://{host}:{port}/--/sign-in-callback" for port in METRO_PORTS),
-        *(f"http://localhost:{port}/app/sign-in" for port in METRO_PORTS),
-    ]
+# A development build, and Metro's web version on the first free port from 8081.
+APP_REDIRECT_URIS = [
+    "tilik://sign-in-callback",
+    *(f"http://localhost:{port}/app/sign-in" for port in range(8081, 8091)),
+]
 
 
 @contextmanager

@@ -9,7 +9,7 @@ import pytest
 from bs4 import BeautifulSoup
 from sqlmodel import select
 
-from tilik.social.models import PendingRevocation
+from tilik.social.models import PendingRevocation, SocialIdentity
 from tilik.social.revocation import revoke_pending_tokens
 from tilik.transaction import open_transaction
 
@@ -68,7 +68,9 @@ def test_provider_accepts_the_revocation_after_account_deletion(dev_client, dev_
             return len(transaction.session.exec(select(PendingRevocation)).all())
 
     token = dev_client.post("/auth/social", json=authorize(dev_client, "apple")).json()["token"]
-    dev_client.delete("/account", headers={"Authorization": f"Bearer {token}"})
+    with open_transaction(dev_services) as transaction:
+        assert transaction.session.exec(select(SocialIdentity.refresh_token)).one()
+    dev_client.delete("/account", headers={"Authorization": f"Bearer {token}"}).raise_for_status()
 
     revoke_pending_tokens(dev_services)
 

@@ -23,7 +23,11 @@ def test_comments_stay_with_no_author(sign_in_with, create_project, viewer):
     author.delete("/account")
 
     [comment] = list_comments(viewer, project)
-    assert (comment["body"], comment["author"]) == ("Kapan selesai?", None)
+    assert (comment["body"], comment["author_id"], comment["author"]) == (
+        "Kapan selesai?",
+        None,
+        None,
+    )
 
 
 def test_personal_records_are_removed(sign_in_with, create_project, citizen, session):

@@ -45,7 +45,7 @@ class FakeProviders:
         self.before_request = lambda: None
         self.outage = None
 
-    def authorize(self, provider="google", key=SIGNING_KEY, algorithm="RS256", **claims):
+    def authorize(self, provider="google", key=SIGNING_KEY, **claims):
         """Sign a user in on an OpenID provider's page, and return the body for /auth/social."""
         nonce = uuid4().hex
         defaults = {
@@ -55,7 +55,8 @@ class FakeProviders:
         }
         claims = DEFAULT_CLAIMS[provider] | defaults | claims
         claims = {name: value for name, value in claims.items() if value is not None}
-        id_token = jwt.encode(claims, key, algorithm, headers={"kid": "key-1"})
+        signing_key, algorithm = (jwt.Key.load(key, "RS256"), "RS256") if key else (None, "none")
+        id_token = jwt.encode(claims, signing_key, algorithm, headers={"kid": "key-1"})
         tokens = {"id_token": id_token, "refresh_token": f"{provider}-refresh-token"}
         return self._issue_code(provider, nonce, tokens)
 
@@ -123,8 +124,7 @@ class FakeProviders:
         assert jwt.get_unverified_header(client_secret)["kid"] == "KEY"
         jwt.decode(
             client_secret,
-            APPLE_CLIENT_KEY.public_key(),
-            algorithms=["ES256"],
+            jwt.Key.load(APPLE_CLIENT_KEY.public_key(), "ES256"),
             audience="https://appleid.apple.com",
             issuer="TEAM",
             subject="apple-client",

@@ -33,6 +33,7 @@ class CommentAuthor(ResponseModel):
 class CommentBase(ResponseModel):
     id: UUID
     project_id: UUID
+    author_id: UUID | None
     author: Annotated[CommentAuthor | None, Field(description="Null after account deletion.")]
     body: str
     hidden: bool

@@ -92,7 +92,7 @@ def _create_apple_provider(
             "iat": issued_at,
             "exp": issued_at + APPLE_CLIENT_SECRET_LIFETIME_SECONDS,
         }
-        return jwt.encode(claims, private_key, "ES256", headers={"kid": key_id})
+        return jwt.encode(claims, jwt.Key.load(private_key, "ES256"), headers={"kid": key_id})
 
     try:
         create_client_secret()

@@ -1,8 +1,7 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactElement, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { FlatList, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { QueryState } from '@/components/QueryState';
@@ -13,10 +12,13 @@ type CommentListProps<Item> = {
   query: UseInfiniteQueryResult<Item[]>;
   renderComment: (comment: Item) => ReactElement;
   emptyState: ReactElement;
-  ref?: Ref<FlashListRef<Item>>;
+  ref?: Ref<FlatList<Item>>;
 };
 
-/** A paged list of comments with its loading, error and empty states. */
+/**
+ * A paged list of comments with its loading, error and empty states. It is not a FlashList, whose
+ * recycling would put a new comment last for screen readers.
+ */
 export function CommentList<Item extends { id: string }>({
   query,
   renderComment,
@@ -49,18 +51,16 @@ export function CommentList<Item extends { id: string }>({
     <View className="flex-1 overflow-hidden">
       <QueryState query={query} skeleton={skeleton}>
         {(comments) => (
-          <FlashList
+          <FlatList
             ref={ref}
             data={comments}
             keyExtractor={(comment) => comment.id}
             renderItem={({ item }) => <View className="px-4 pb-2.5">{renderComment(item)}</View>}
-            contentContainerStyle={{ paddingTop: 16, paddingBottom: 6 }}
+            contentContainerStyle={{ flexGrow: 1, paddingTop: 16, paddingBottom: 6 }}
             // Lets a keyboard scroll a list that holds no control.
             tabIndex={0}
             keyboardDismissMode="on-drag"
             keyboardShouldPersistTaps="handled"
-            // A new comment at the top should come into view.
-            maintainVisibleContentPosition={{ disabled: true }}
             refreshControl={refreshControl}
             onEndReached={loadNextPage}
             ListFooterComponent={footer}

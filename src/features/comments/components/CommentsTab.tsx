@@ -1,7 +1,6 @@
-import type { FlashListRef } from '@shopify/flash-list';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type FlatList } from 'react-native';
 
 import { EmptyState } from '@/components/EmptyState';
 import { useSession } from '@/session/useSession';
@@ -19,7 +18,7 @@ export function CommentsTab({ projectId }: { projectId: string }) {
   const { t } = useTranslation('comments');
   const { isCitizen } = useSession();
   const query = useCommentsQuery(projectId);
-  const listRef = useRef<FlashListRef<Comment>>(null);
+  const listRef = useRef<FlatList<Comment>>(null);
   // The comment outlives `isVisible`, for the closing animation and the confirmation dialogs.
   const [menu, setMenu] = useState<{ comment: Comment; isVisible: boolean }>();
 

@@ -17,14 +17,13 @@ export function ModeratedCommentCard({ comment }: { comment: ModeratedComment })
   const { t } = useTranslation('comments');
   const navigation = useNavigation();
   const review = useReviewComment();
-  // The list recycles this component for other comments.
-  const pendingReview = review.isPending && review.variables.id === comment.id && review.variables;
+  const pendingReview = review.isPending && review.variables;
 
   const getReviewProps = (hidden: boolean) => ({
     isLoading: pendingReview && pendingReview.hidden === hidden,
     disabled: pendingReview && pendingReview.hidden !== hidden,
     onPress: () => review.mutate({ id: comment.id, hidden }),
-    className: 'grow basis-32',
+    className: 'grow',
   });
   const flagPill = comment.flag_count > 0 && (
     <Pill
@@ -52,17 +51,11 @@ export function ModeratedCommentCard({ comment }: { comment: ModeratedComment })
       <View className="flex-row flex-wrap gap-2.5">
         <Button
           variant="secondary"
-          icon={comment.hidden ? 'eye' : 'checkmark'}
           label={t(comment.hidden ? 'moderation.restore' : 'moderation.keep')}
           {...getReviewProps(false)}
         />
         {!comment.hidden && (
-          <Button
-            variant="danger"
-            icon="eye-off"
-            label={t('moderation.hide')}
-            {...getReviewProps(true)}
-          />
+          <Button variant="danger" label={t('moderation.hide')} {...getReviewProps(true)} />
         )}
       </View>
     </Card>
