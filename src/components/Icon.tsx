@@ -1,4 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
+import { memo } from 'react';
 
 import type { ColorName } from '@/theme/tokens';
 import { useTheme } from '@/theme/useTheme';
@@ -8,7 +9,7 @@ export type IconName = keyof typeof Ionicons.glyphMap;
 type IconProps = { name: IconName; size?: number; color?: ColorName | 'white' };
 
 /** Decorative: the control or text beside it carries the screen-reader label. */
-export function Icon({ name, size = 20, color = 'foreground' }: IconProps) {
+export const Icon = memo(function Icon({ name, size = 20, color = 'foreground' }: IconProps) {
   const { colors } = useTheme();
   return (
     <Ionicons
@@ -18,4 +19,4 @@ export function Icon({ name, size = 20, color = 'foreground' }: IconProps) {
       color={color === 'white' ? color : colors[color]}
     />
   );
-}
+});
