@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { Field } from '@/components/form/Field';
 import { Notice } from '@/components/Notice';
 import type { MediaAttachment } from '@/offline';
 
 import { useAttachmentPicker } from '../hooks/useAttachmentPicker';
-import { MAX_ATTACHMENT_COUNT } from '../limits';
+import { MAX_ANDROID_RECORDING_SECONDS, MAX_ATTACHMENT_COUNT } from '../limits';
 import { AttachmentCard } from './AttachmentCard';
 import { PickerProblemNotice } from './PickerProblemNotice';
 import { PickerTile } from './PickerTile';
@@ -61,7 +61,11 @@ export function MediaPicker({
     <Field
       label={label ?? t('picker.label')}
       counter={t('picker.counter', { used: value.length, limit: maxCount })}
-      hint={t('picker.hint')}
+      hint={
+        Platform.OS === 'android'
+          ? t('picker.androidHint', { seconds: MAX_ANDROID_RECORDING_SECONDS })
+          : t('picker.hint')
+      }
       error={error}
     >
       <View className="gap-2.5">

@@ -1,11 +1,17 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { getPendingResultAsync } from 'expo-image-picker';
+import { useNavigation } from '@react-navigation/native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { File } from 'expo-file-system';
+import { getPendingResultAsync, launchCameraAsync } from 'expo-image-picker';
 import { useState } from 'react';
 import { Linking, Platform } from 'react-native';
 
+import { Button } from '@/components/Button';
 import type { LocalFile } from '@/offline';
-import { renderScreen } from '@/testing/render';
+import { pressButton } from '@/testing/interactions';
+import { getCurrentRoute, renderScreen } from '@/testing/render';
 
+import { useReopenInterruptedForm } from '../hooks/useReopenInterruptedForm';
+import { loadInterruptedRoute } from '../services/interruptedPick';
 import { buildPhotoAsset, denyPickerPermission, stubPickedAssets } from '../testing/stubPicker';
 import { PhotoPicker } from './PhotoPicker';
 
@@ -16,29 +22,38 @@ function PhotoField() {
   return <PhotoPicker label="Photos" value={photos} onChange={setPhotos} maxCount={4} />;
 }
 
-function pressButton(name: string) {
-  fireEvent.press(screen.getByRole('button', { name }));
+function StartupTasks() {
+  useReopenInterruptedForm();
+  return null;
 }
 
-function choosePhotos(count: number) {
+function BackButton() {
+  return <Button label="Back" onPress={useNavigation().goBack} />;
+}
+
+async function takePhoto() {
+  await pressButton('Add photo');
+  await pressButton('Take photo');
+}
+
+async function choosePhotos(count: number) {
   stubPickedAssets(Array.from({ length: count }, () => buildPhotoAsset()));
-  pressButton('Add photo');
-  pressButton('Choose from gallery');
+  await pressButton('Add photo');
+  await pressButton('Choose from gallery');
 }
 
 it('adds a photo from the camera', async () => {
   renderScreen(<PhotoField />);
   stubPickedAssets([buildPhotoAsset()], 'camera');
 
-  pressButton('Add photo');
-  pressButton('Take photo');
+  await takePhoto();
 
   expect(await screen.findByText('1 of 4')).toBeOnTheScreen();
 });
 
 it('refuses a fifth photo', async () => {
   renderScreen(<PhotoField />);
-  choosePhotos(4);
+  await choosePhotos(4);
   await screen.findByText('4 of 4');
 
   fireEvent.press(await screen.findByRole('button', { name: 'Add photo', disabled: false }));
@@ -49,7 +64,7 @@ it('refuses a fifth photo', async () => {
 it('keeps the first four of five photos that are picked together', async () => {
   renderScreen(<PhotoField />);
 
-  choosePhotos(5);
+  await choosePhotos(5);
 
   expect(await screen.findByText('4 of 4')).toBeOnTheScreen();
   expect(screen.getByText(LIMIT_MESSAGE)).toBeOnTheScreen();
@@ -57,7 +72,7 @@ it('keeps the first four of five photos that are picked together', async () => {
 
 it('removes a photo', async () => {
   renderScreen(<PhotoField />);
-  choosePhotos(2);
+  await choosePhotos(2);
 
   fireEvent.press(await screen.findByRole('button', { name: 'Remove Photo 2' }));
 
@@ -66,7 +81,7 @@ it('removes a photo', async () => {
 
 it('opens a picked photo full screen', async () => {
   renderScreen(<PhotoField />);
-  choosePhotos(1);
+  await choosePhotos(1);
 
   fireEvent.press(await screen.findByRole('button', { name: 'View Photo 1' }));
 
@@ -82,22 +97,90 @@ it.each([
     renderScreen(<PhotoField />);
     denyPickerPermission(origin);
 
-    pressButton('Add photo');
-    pressButton(action);
+    await pressButton('Add photo');
+    await pressButton(action);
     await screen.findByText(title);
-    pressButton('Open settings');
+    await pressButton('Open settings');
 
     expect(Linking.openSettings).toHaveBeenCalled();
   },
 );
 
+it('explains a storage permission that is denied as the camera opens', async () => {
+  const error = Object.assign(new Error('rejected'), { code: 'ERR_USER_REJECTED_PERMISSIONS' });
+  jest.mocked(launchCameraAsync).mockRejectedValueOnce(error);
+  renderScreen(<PhotoField />);
+
+  await takePhoto();
+
+  expect(await screen.findByText('Photo access is off')).toBeOnTheScreen();
+});
+
+it('stays open on Back while a photo is being prepared', async () => {
+  jest.spyOn(File.prototype, 'text').mockReturnValueOnce(new Promise(() => undefined));
+  stubPickedAssets([buildPhotoAsset()], 'camera');
+  renderScreen(
+    <>
+      <BackButton />
+      <PhotoField />
+    </>,
+  );
+  await takePhoto();
+  await screen.findByRole('button', { name: 'Add photo', busy: true });
+
+  await pressButton('Back');
+
+  expect(getCurrentRoute().name).toBe('UnderTest');
+});
+
+it("limits a recording's length", async () => {
+  renderScreen(<PhotoField />);
+
+  await takePhoto();
+
+  const [options] = jest.mocked(launchCameraAsync).mock.lastCall ?? [];
+  expect(options?.videoMaxDuration).toBe(Platform.OS === 'android' ? 40 : 60);
+});
+
 if (Platform.OS === 'android') {
-  it('recovers the photo that was taken while the app was killed', async () => {
-    const assets = [buildPhotoAsset()];
-    jest.mocked(getPendingResultAsync).mockResolvedValueOnce({ canceled: false, assets });
+  describe('after Android destroys the app behind the camera', () => {
+    beforeEach(async () => {
+      jest.mocked(launchCameraAsync).mockReturnValueOnce(new Promise(() => undefined));
+      const { unmount } = renderScreen(<PhotoField />, { params: { projectId: 'bridge' } });
+      await takePhoto();
+      unmount();
+    });
 
-    renderScreen(<PhotoField />);
+    it('reopens the form', async () => {
+      renderScreen(<StartupTasks />, { params: { projectId: 'road' } });
 
-    expect(await screen.findByText('1 of 4')).toBeOnTheScreen();
+      await waitFor(() => expect(getCurrentRoute().params).toEqual({ projectId: 'bridge' }));
+    });
+
+    it('adds the photo to that form', async () => {
+      const assets = [buildPhotoAsset()];
+      jest.mocked(getPendingResultAsync).mockResolvedValueOnce({ canceled: false, assets });
+      await loadInterruptedRoute();
+
+      renderScreen(<PhotoField />, { params: { projectId: 'bridge' } });
+
+      expect(await screen.findByText('1 of 4')).toBeOnTheScreen();
+    });
+
+    it("does not add the photo to another project's form", async () => {
+      await loadInterruptedRoute();
+
+      renderScreen(<PhotoField />, { params: { projectId: 'road' } });
+
+      expect(getPendingResultAsync).not.toHaveBeenCalled();
+    });
+
+    it('says so when the photo was lost', async () => {
+      await loadInterruptedRoute();
+
+      renderScreen(<PhotoField />, { params: { projectId: 'bridge' } });
+
+      expect(await screen.findByText(/Android closed Tilik/)).toBeOnTheScreen();
+    });
   });
 }

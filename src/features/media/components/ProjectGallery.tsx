@@ -32,8 +32,8 @@ export function ProjectGallery({ projectName, items, current, onSelect }: Projec
   const deletion = useDeleteMedia(({ kind }) => {
     setMediaToDelete(undefined);
     showToast(t(`viewer.deleted.${kind}`));
-    const neighbour = items[index + 1] ?? items[index - 1];
-    if (neighbour) onSelect(neighbour);
+    const adjacentItem = items[index + 1] ?? items[index - 1];
+    if (adjacentItem) onSelect(adjacentItem);
     else close();
   });
 

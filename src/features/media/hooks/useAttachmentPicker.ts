@@ -1,15 +1,18 @@
+import { usePreventRemove, useRoute } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import type { ImagePickerAsset } from 'expo-image-picker';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { FIELD_MUTATION_KEY } from '@/components/form/FormScreen';
+import { showToast } from '@/components/Toast';
 import { getErrorMessage } from '@/i18n/errorMessages';
 import type { MediaAttachment } from '@/offline';
-import { reportCrash } from '@/utils/crashReporting';
 
+import { claimInterruptedPick, trackOpenPicker } from '../services/interruptedPick';
 import {
   pickAssets,
-  requestPickerPermission,
+  PickerPermissionError,
   takeInterruptedAssets,
   type AssetOrigin,
   type PickRequest,
@@ -33,6 +36,8 @@ export function useAttachmentPicker({
   limitMessage,
   onAdd,
 }: AttachmentPickerOptions) {
+  const { t } = useTranslation('media');
+  const route = useRoute();
   const [problem, setProblem] = useState<PickerProblem>();
   // The field's value can change while files are being prepared.
   const onAddRef = useRef(onAdd);
@@ -56,8 +61,12 @@ export function useAttachmentPicker({
     },
   });
 
+  // A photo from the camera exists nowhere else until it is in the form's draft.
+  usePreventRemove(preparation.isPending, () => showToast(t('picker.preparing'), 'info'));
+
   function showError(error: unknown) {
-    setProblem({ message: getErrorMessage(error) });
+    if (error instanceof PickerPermissionError) setProblem({ deniedOrigin: error.origin });
+    else setProblem({ message: getErrorMessage(error) });
   }
 
   function showLimit() {
@@ -71,19 +80,16 @@ export function useAttachmentPicker({
   async function pickFiles(request: PickRequest) {
     if (remainingCount <= 0) return showLimit();
     setProblem(undefined);
-    try {
-      if (await requestPickerPermission(request.origin))
-        addAssets(await pickAssets(request, remainingCount));
-      else setProblem({ deniedOrigin: request.origin });
-    } catch (error) {
-      showError(error);
-    }
+    await trackOpenPicker(route, () => pickAssets(request, remainingCount)).then(
+      addAssets,
+      showError,
+    );
   }
 
-  const addInterruptedAssets = useEffectEvent(addAssets);
-  useEffect(() => {
-    takeInterruptedAssets().then((assets) => addInterruptedAssets(assets), reportCrash);
-  }, []);
+  const recoverInterruptedPick = useEffectEvent(() => {
+    if (claimInterruptedPick(route)) takeInterruptedAssets().then(addAssets, showError);
+  });
+  useEffect(() => recoverInterruptedPick(), []);
 
   return {
     pickFiles,

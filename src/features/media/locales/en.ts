@@ -29,6 +29,7 @@ export const en = {
     label: 'Photos and videos',
     counter: '{{used}} of {{limit}}',
     hint: 'Videos can be up to 60 seconds and 100 MB.',
+    androidHint: 'Record up to {{seconds}} seconds. A gallery video can be 60 seconds and 100 MB.',
     addPhoto: 'Add photo',
     takePhoto: 'Take photo',
     recordVideo: 'Record video',
@@ -70,6 +71,8 @@ export const en = {
     damaged_video: 'This video is incomplete or damaged. Choose another one.',
     unreadable_photo: 'This file is damaged or is not a photo. Choose a JPEG, PNG or WebP photo.',
     picker_failed: 'That could not be opened. Choose a photo or a video and try again.',
+    picker_interrupted:
+      'Android closed Tilik to free memory, so the last photo or video was not added. Take it with the camera app, then choose it from the gallery.',
     device_storage_full: 'The file could not be saved. Free up space on this device.',
   },
 };

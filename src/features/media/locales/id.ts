@@ -33,6 +33,8 @@ export const id: Translation<typeof en> = {
     label: 'Foto dan video',
     counter: '{{used}} dari {{limit}}',
     hint: 'Video paling lama 60 detik dan paling besar 100 MB.',
+    androidHint:
+      'Rekaman paling lama {{seconds}} detik. Video dari galeri paling lama 60 detik dan 100 MB.',
     addPhoto: 'Tambah foto',
     takePhoto: 'Ambil foto',
     recordVideo: 'Rekam video',
@@ -74,6 +76,8 @@ export const id: Translation<typeof en> = {
     damaged_video: 'Video ini tidak lengkap atau rusak. Pilih video lain.',
     unreadable_photo: 'Berkas ini rusak atau bukan foto. Pilih foto JPEG, PNG, atau WebP.',
     picker_failed: 'Tidak dapat dibuka. Pilih foto atau video, lalu coba lagi.',
+    picker_interrupted:
+      'Android menutup Tilik karena memori penuh, sehingga foto atau video terakhir tidak terlampir. Ambil dengan aplikasi kamera, lalu pilih dari galeri.',
     device_storage_full: 'Berkas tidak dapat disimpan. Kosongkan ruang di perangkat ini.',
   },
 };

@@ -1,3 +1,5 @@
+import { File } from 'expo-file-system';
+
 import { createPickedFile } from '@/offline/testing/fixtures';
 
 import { buildPhotoAsset, buildVideoAsset } from '../testing/stubPicker';
@@ -69,4 +71,16 @@ it('refuses a photo that cannot be decoded', async () => {
   await expect(prepareAttachment(asset, ALL_KINDS)).rejects.toMatchObject({
     code: 'unreadable_photo',
   });
+});
+
+it.each([
+  ['a photo', () => buildPhotoAsset()],
+  ['a video', () => buildVideoAsset()],
+  ['a refused video', () => buildVideoAsset({ duration: 61_000 })],
+])("deletes the picker's copy of %s", async (_name, buildAsset) => {
+  const asset = buildAsset();
+
+  await Promise.allSettled([prepareAttachment(asset, ALL_KINDS)]);
+
+  expect(new File(asset.uri).exists).toBe(false);
 });

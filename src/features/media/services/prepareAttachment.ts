@@ -7,14 +7,22 @@ import { importFile, type LocalFile, type MediaAttachment } from '@/offline';
 import { MAX_PHOTO_BYTES, MAX_VIDEO_BYTES, MAX_VIDEO_SECONDS } from '../limits';
 import type { MediaKind } from '../types';
 import { MediaError } from './MediaError';
+import { removePickedFile } from './removePickedFile';
 
 const MAX_SIDE_PIXELS = 1920;
 const JPEG_QUALITIES = [0.8, 0.6, 0.4];
 const VIDEO_MIME_TYPES = ['video/mp4', 'video/quicktime', 'video/x-m4v'];
 const EXIF_DATE_PATTERN = /^(20\d\d):(\d\d):(\d\d) (\d\d:\d\d:\d\d)/;
 
-/** Checks a picked file against the upload limits, and copies it to durable storage. */
-export async function prepareAttachment(
+/** Checks a picked file against the upload limits, and moves it to durable storage. */
+export function prepareAttachment(
+  asset: ImagePickerAsset,
+  allowedKinds: MediaKind[],
+): Promise<MediaAttachment> {
+  return importAsset(asset, allowedKinds).finally(() => removePickedFile(asset.uri));
+}
+
+async function importAsset(
   asset: ImagePickerAsset,
   allowedKinds: MediaKind[],
 ): Promise<MediaAttachment> {
@@ -40,7 +48,7 @@ function getCaptureTime({ exif, file }: ImagePickerAsset): string {
 async function importVideo({ uri, mimeType = 'video/mp4', fileSize }: ImagePickerAsset) {
   if (!VIDEO_MIME_TYPES.includes(mimeType))
     throw new MediaError('unsupported_video', `mimeType (${mimeType}) is not MP4 or MOV`);
-  // A picker does not always report the size. When it does, an oversized file is never copied.
+  // A picker does not always report the size. When it does, an oversized file is never stored.
   checkVideoSize(fileSize ?? 0);
   const file = await storeFile(uri, mimeType);
   checkVideoSize(file.byteCount);
@@ -86,6 +94,6 @@ async function decodeScaledImage(uri: string): Promise<ImageRef> {
 
 function storeFile(uri: string, mimeType: string): Promise<LocalFile> {
   return importFile(uri, mimeType).catch((error: unknown) => {
-    throw new MediaError('device_storage_full', 'the picked file cannot be copied', error);
+    throw new MediaError('device_storage_full', 'the picked file cannot be stored', error);
   });
 }
