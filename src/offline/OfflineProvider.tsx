@@ -8,6 +8,7 @@ import { createCachePersistence } from './cache/persistence';
 import { monitorConnectivity } from './connectivity/monitorConnectivity';
 import { installServiceWorker } from './installServiceWorker';
 import { outbox } from './outbox/appOutbox';
+import { KeepAwakeWhileSending } from './outbox/KeepAwakeWhileSending';
 import { runOutbox } from './outbox/runOutbox';
 import { removeOrphanedFiles } from './removeOrphanedFiles';
 import { cacheStore } from './storage/cacheStore';
@@ -36,5 +37,10 @@ export function OfflineProvider({ children }: { children: ReactNode }) {
     void Promise.all(loading).then(() => setIsLoaded(true));
   }, [cache, ownerId]);
 
-  return isLoaded ? children : null;
+  return (
+    <>
+      <KeepAwakeWhileSending />
+      {isLoaded && children}
+    </>
+  );
 }

@@ -10,9 +10,14 @@ export function monitorConnectivity(): () => void {
   NetInfo.configure({
     reachabilityUrl: getServerUrl('/health'),
     reachabilityMethod: 'HEAD',
-    // A captive portal answers 200 too, but with a web page.
-    reachabilityTest: async (response) =>
-      response.status === 200 && !response.headers.get('content-type')?.includes('html'),
+    reachabilityTest: async ({ status, headers }) => {
+      // A captive portal answers 200 too, but with a web page.
+      const isReachable = status === 200 && !headers.get('content-type')?.includes('html');
+      // NetInfo reports a probe only when its result changes, so Android's own "no internet" for a
+      // weak signal would otherwise outlast every successful probe.
+      onlineManager.setOnline(isReachable);
+      return isReachable;
+    },
     useNativeReachability: false,
   });
   onlineManager.setEventListener((setOnline) =>

@@ -33,6 +33,14 @@ export function removeDraft(key: string): Promise<void> {
   return withLock(key, () => recordStore.remove(key));
 }
 
+/** Runs `enqueue` after the pending writes of the draft, none of which may follow it. */
+export function commitDraft(
+  key: string,
+  enqueue: (draftKey: string) => Promise<unknown>,
+): Promise<unknown> {
+  return withLock(key, () => enqueue(key));
+}
+
 export async function removeOwnerDrafts(ownerId: string): Promise<void> {
   const keys = await recordStore.listKeys(buildDraftKey(ownerId, ''));
   await Promise.all(keys.map(removeDraft));

@@ -1,9 +1,11 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, renderHook, waitFor } from '@testing-library/react-native';
 import { useForm } from 'react-hook-form';
 
 import { signInAs } from '@/testing/session';
 
-import { importPhoto } from '../testing/fixtures';
+import { createTestOutbox } from '../testing/createTestOutbox';
+import { importPhoto, REPORT_VALUES } from '../testing/fixtures';
 import { useDraft } from './useDraft';
 
 async function openForm({ enabled = true } = {}) {
@@ -57,5 +59,34 @@ test('a disabled draft neither restores nor clears the stored one', async () => 
   await act(disabled.draft.clear);
 
   expect(disabled.form.getValues('description')).toBe('');
+  expect((await openForm()).form.getValues('description')).toBe('Jalan berlubang');
+});
+
+test('a draft is not restored when the app is killed just after its item is stored', async () => {
+  await saveDraft('description', 'Jalan berlubang');
+  const { outbox } = createTestOutbox();
+  const { draft } = await openForm();
+  jest.mocked(AsyncStorage.removeItem).mockRejectedValueOnce(new Error('the app was killed'));
+
+  await act(() => draft.commit((draftKey) => outbox.enqueueReport(REPORT_VALUES, [], draftKey)));
+
+  expect((await openForm()).draft.isRestored).toBe(false);
+});
+
+test('a change after the commit starts no new draft', async () => {
+  const { form, draft } = await openForm();
+  await act(() => draft.commit(async () => undefined));
+
+  await act(async () => form.setValue('description', 'Jalan berlubang'));
+
+  expect((await openForm()).draft.isRestored).toBe(false);
+});
+
+test('a draft is still saved after a failed commit', async () => {
+  const { form, draft } = await openForm();
+  await expect(draft.commit(() => Promise.reject(new Error('disk is full')))).rejects.toThrow();
+
+  await act(async () => form.setValue('description', 'Jalan berlubang'));
+
   expect((await openForm()).form.getValues('description')).toBe('Jalan berlubang');
 });

@@ -1,10 +1,10 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 
 import { reportCrash } from '@/utils/crashReporting';
 
 import { useOwnerId } from '../useOwnerId';
-import { buildDraftKey, readDraft, removeDraft, writeDraft } from './draftStore';
+import { buildDraftKey, commitDraft, readDraft, removeDraft, writeDraft } from './draftStore';
 
 export interface Draft {
   /** False until the stored draft, if any, is in the form. */
@@ -12,6 +12,8 @@ export interface Draft {
   isRestored: boolean;
   /** Deletes the stored draft. The next change of a field starts a new one. */
   clear: () => Promise<void>;
+  /** Turns the draft into outbox items and ends it. Pass `draftKey` on to the enqueue function. */
+  commit: (enqueue: (draftKey: string) => Promise<unknown>) => Promise<void>;
 }
 
 /** Saves the values of `form` for the current user on every change, and restores them on mount. */
@@ -22,6 +24,7 @@ export function useDraft<Values extends FieldValues, Output>(
 ): Draft {
   const key = buildDraftKey(useOwnerId(), formKey);
   const [state, setState] = useState({ isLoaded: false, isRestored: false });
+  const isCommittedRef = useRef(false);
   const { getValues, reset, watch } = form;
 
   useEffect(() => {
@@ -36,7 +39,7 @@ export function useDraft<Values extends FieldValues, Output>(
       setState({ isLoaded: true, isRestored: values !== undefined });
       subscription = watch((changedValues, { name }) => {
         // A reset has no `name`, and must not bring back a draft that was just cleared.
-        if (name) writeDraft(key, changedValues).catch(reportCrash);
+        if (name && !isCommittedRef.current) writeDraft(key, changedValues).catch(reportCrash);
       });
     }
 
@@ -54,5 +57,17 @@ export function useDraft<Values extends FieldValues, Output>(
     setState({ isLoaded: true, isRestored: false });
   }, [enabled, key]);
 
-  return { isLoaded: state.isLoaded || !enabled, isRestored: state.isRestored, clear };
+  async function commit(enqueue: (draftKey: string) => Promise<unknown>): Promise<void> {
+    // A keyboard can apply its autocorrection as the form closes, which would start a new draft.
+    isCommittedRef.current = true;
+    try {
+      await commitDraft(key, enqueue);
+    } catch (error) {
+      isCommittedRef.current = false;
+      throw error;
+    }
+    await clear();
+  }
+
+  return { isLoaded: state.isLoaded || !enabled, isRestored: state.isRestored, clear, commit };
 }

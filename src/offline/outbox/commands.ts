@@ -78,7 +78,7 @@ export function createCommands({ repository, files, getUserId, getNow }: Command
   }
 
   /** An edit does not shorten the wait that the server asked for. */
-  function requeue<Item extends OutboxItem>(item: Item): Item {
+  function requeueItem<Item extends OutboxItem>(item: Item): Item {
     return isRateLimited(item, getNow()) ? item : { ...item, ...READY_TO_SEND };
   }
 
@@ -90,6 +90,7 @@ export function createCommands({ repository, files, getUserId, getNow }: Command
     project: ProjectReference,
     values: UpdateValues,
     attachments: MediaAttachment[],
+    draftKey?: string,
   ): Promise<string> {
     const id = randomUUID();
     await repository.write((items) => {
@@ -98,30 +99,39 @@ export function createCommands({ repository, files, getUserId, getNow }: Command
         { ...buildCommonFields(id, sequence), kind: 'update', project, values },
         ...buildMediaItems(project, id, attachments, sequence + 1),
       ];
-    });
+    }, draftKey);
     return id;
   }
 
   async function enqueueMedia(
     project: ProjectReference,
     attachments: MediaAttachment[],
+    draftKey?: string,
   ): Promise<void> {
-    await repository.write((items) =>
-      buildMediaItems(project, null, attachments, getNextSequence(items)),
+    await repository.write(
+      (items) => buildMediaItems(project, null, attachments, getNextSequence(items)),
+      draftKey,
     );
   }
 
-  async function enqueueReport(values: ReportValues, photos: LocalFile[]): Promise<string> {
+  async function enqueueReport(
+    values: ReportValues,
+    photos: LocalFile[],
+    draftKey?: string,
+  ): Promise<string> {
     const id = randomUUID();
-    await repository.write((items) => [
-      {
-        ...buildCommonFields(id, getNextSequence(items)),
-        kind: 'report',
-        values,
-        photos,
-        uploadedPhotoIds: [],
-      },
-    ]);
+    await repository.write(
+      (items) => [
+        {
+          ...buildCommonFields(id, getNextSequence(items)),
+          kind: 'report',
+          values,
+          photos,
+          uploadedPhotoIds: [],
+        },
+      ],
+      draftKey,
+    );
     return id;
   }
 
@@ -137,7 +147,7 @@ export function createCommands({ repository, files, getUserId, getNow }: Command
         (media) => !attachments.some(({ file }) => file.id === media.id),
       );
       return [
-        { ...requeue(item), values },
+        { ...requeueItem(item), values },
         ...buildMediaItems(item.project, itemId, attachments, getNextSequence(items)),
         ...droppedMedia.map(markRemoved),
       ];
@@ -151,7 +161,7 @@ export function createCommands({ repository, files, getUserId, getNow }: Command
     await repository.write((items) => {
       const item = findEditableItem(items, itemId);
       if (item?.kind !== 'media') throw new ItemNotEditableError(itemId);
-      return [{ ...requeue(item), attachment: { ...item.attachment, ...details } }];
+      return [{ ...requeueItem(item), attachment: { ...item.attachment, ...details } }];
     });
   }
 
@@ -165,13 +175,13 @@ export function createCommands({ repository, files, getUserId, getNow }: Command
       const item = findEditableItem(items, itemId);
       if (item?.kind !== 'report') throw new ItemNotEditableError(itemId);
       droppedPhotos = getItemFiles(item).filter(({ id }) => !photos.some((kept) => kept.id === id));
-      return [{ ...requeue(item), values, photos }];
+      return [{ ...requeueItem(item), values, photos }];
     });
     for (const photo of droppedPhotos) await files.remove(photo.id);
   }
 
   async function retryItem(itemId: string): Promise<void> {
-    await repository.update(itemId, requeue);
+    await repository.update(itemId, requeueItem);
   }
 
   /** Ends the backoff of every item, for when the connection has just returned. */

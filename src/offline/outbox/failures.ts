@@ -33,6 +33,8 @@ function isTransient(error: ItemError): boolean {
   if (error.code === 'file_missing') return false;
   return (
     error.status === null ||
+    // A 404 without the API's code is a proxy's, as during a deployment.
+    (error.status === 404 && error.code === 'response') ||
     error.status === 408 ||
     error.status === 429 ||
     error.status >= 500 ||

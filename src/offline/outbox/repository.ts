@@ -3,6 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import { parseStoredJson } from '../storage/parseStoredJson';
 import {
   StorageWriteError,
+  type Entry,
   type FileStore,
   type KeyValueStore,
   type WithLock,
@@ -54,18 +55,27 @@ export function createRepository({ records, files, withLock, onWrite }: Reposito
     return withLock('outbox-records', async () => publishItems(await readItems()));
   }
 
-  /** Writes, in one transaction, the new and changed items that `getChanges` derives from the stored ones. */
-  function write(getChanges: (items: OutboxItem[]) => OutboxItem[]): Promise<OutboxItem[]> {
+  /**
+   * Writes, in one transaction, the new and changed items that `getChanges` derives from the stored
+   * ones. It also nulls the row at `draftKey`, so that no restart offers a saved form again.
+   */
+  function write(
+    getChanges: (items: OutboxItem[]) => OutboxItem[],
+    draftKey?: string,
+  ): Promise<OutboxItem[]> {
     return withLock('outbox-records', async () => {
       const items = await publishItems(await readItems());
       // Parsing refuses an item that could not be read back.
       const changes = getChanges(items).map((item) => outboxItemSchema.parse(item));
       if (changes.length === 0) return changes;
-      await records
-        .setMany(changes.map((item) => [ITEM_KEY_PREFIX + item.id, JSON.stringify(item)]))
-        .catch((error: unknown) => {
-          throw new StorageWriteError(error);
-        });
+      const entries = changes.map((item): Entry => [
+        ITEM_KEY_PREFIX + item.id,
+        JSON.stringify(item),
+      ]);
+      if (draftKey !== undefined) entries.push([draftKey, 'null']);
+      await records.setMany(entries).catch((error: unknown) => {
+        throw new StorageWriteError(error);
+      });
       const changedIds = new Set(changes.map((item) => item.id));
       await publishItems([...items.filter((item) => !changedIds.has(item.id)), ...changes]);
       onWrite();

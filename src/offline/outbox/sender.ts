@@ -114,6 +114,7 @@ export function createSender(dependencies: SenderDependencies) {
     try {
       await deliverItem(item, {
         token,
+        failedAttemptCount: item.failedAttemptCount,
         signal: controller.signal,
         onProgress: (fraction) => setProgress(item.id, fraction),
       });

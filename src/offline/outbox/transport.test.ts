@@ -10,19 +10,24 @@ import { createTransport } from './transport';
 
 const transport = createTransport(apiClient, fileStore);
 
-function buildOptions() {
-  return { token: 'owner-token', signal: new AbortController().signal, onProgress: jest.fn() };
+function buildOptions(failedAttemptCount = 0) {
+  return {
+    token: 'owner-token',
+    failedAttemptCount,
+    signal: new AbortController().signal,
+    onProgress: jest.fn(),
+  };
 }
 
 /** Starts an upload that never ends unless it is aborted. */
-async function startUnansweredUpload() {
+async function startUnansweredUpload(failedAttemptCount = 0) {
   let requestConfig;
   apiClient.defaults.adapter = (config) =>
     new Promise((_resolve, reject) => {
       requestConfig = config;
       config.signal.addEventListener('abort', () => reject(new CanceledError()));
     });
-  const options = buildOptions();
+  const options = buildOptions(failedAttemptCount);
   const onFailure = jest.fn();
   const photo = await importPhoto();
   jest.useFakeTimers();
@@ -49,6 +54,19 @@ test('an upload that sends nothing for 60 seconds fails with no status', async (
   await jest.advanceTimersByTimeAsync(60_000);
 
   expect(onFailure.mock.lastCall[0].failure).toMatchObject({ status: null });
+});
+
+test.each([
+  [1, 120_000],
+  [50, 300_000],
+])('after %d failed attempts, an upload may stall for %d ms', async (attemptCount, timeoutMs) => {
+  const { onFailure } = await startUnansweredUpload(attemptCount);
+
+  await jest.advanceTimersByTimeAsync(timeoutMs - 1);
+  expect(onFailure).not.toHaveBeenCalled();
+  await jest.advanceTimersByTimeAsync(1);
+
+  expect(onFailure).toHaveBeenCalled();
 });
 
 test('a slow upload reports its progress and does not time out', async () => {

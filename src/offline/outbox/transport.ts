@@ -8,6 +8,7 @@ import type { MediaItem, OutboxItem } from './items';
 
 /** A large upload on a weak signal takes any length of time, so only a stall ends a request. */
 const STALL_TIMEOUT_MS = 60_000;
+const MAX_UPLOAD_STALL_TIMEOUT_MS = 5 * 60_000;
 
 export class SendError extends Error {
   constructor(readonly failure: SendFailure) {
@@ -18,6 +19,7 @@ export class SendError extends Error {
 export interface RequestOptions {
   /** The token of the item's owner, which may no longer be the session's when the request starts. */
   token: string;
+  failedAttemptCount: number;
   signal: AbortSignal;
   onProgress: (fraction: number) => void;
 }
@@ -49,14 +51,26 @@ function getMediaFields({ id, project, updateId, attachment }: MediaItem): Recor
   };
 }
 
+/**
+ * Progress counts the bytes that the socket's buffer has taken, which can be a whole photo. On the
+ * slowest links that buffer needs minutes to drain, so each failed attempt waits longer.
+ */
+function calculateUploadStallTimeoutMs(failedAttemptCount: number): number {
+  return Math.min(STALL_TIMEOUT_MS * (failedAttemptCount + 1), MAX_UPLOAD_STALL_TIMEOUT_MS);
+}
+
 export function createTransport(
   client: AxiosInstance,
   files: Pick<FileStore, 'appendFilePart'>,
 ): Transport {
-  async function post(path: string, body: object, options: RequestOptions): Promise<void> {
+  async function postRecord(path: string, body: object, options: RequestOptions): Promise<void> {
     const controller = new AbortController();
     const abort = () => controller.abort();
-    let stallTimer = setTimeout(abort, STALL_TIMEOUT_MS);
+    const isUpload = body instanceof FormData;
+    const stallTimeoutMs = isUpload
+      ? calculateUploadStallTimeoutMs(options.failedAttemptCount)
+      : STALL_TIMEOUT_MS;
+    let stallTimer = setTimeout(abort, stallTimeoutMs);
     options.signal.addEventListener('abort', abort);
     try {
       const response = await client.post<{ id?: string } | undefined>(path, body, {
@@ -65,8 +79,8 @@ export function createTransport(
         signal: controller.signal,
         onUploadProgress: ({ progress }) => {
           clearTimeout(stallTimer);
-          stallTimer = setTimeout(abort, STALL_TIMEOUT_MS);
-          if (body instanceof FormData) options.onProgress(progress ?? 0);
+          stallTimer = setTimeout(abort, stallTimeoutMs);
+          if (isUpload) options.onProgress(progress ?? 0);
         },
       });
       // A captive portal answers 200 with its own page.
@@ -90,18 +104,26 @@ export function createTransport(
 
   return {
     async uploadReportPhoto(photo, options) {
-      await post('/report-photos', await buildForm({ id: photo.id }, photo), options);
+      await postRecord('/report-photos', await buildForm({ id: photo.id }, photo), options);
     },
 
     async createRecord(item, options) {
       if (item.kind === 'media') {
-        return post('/media', await buildForm(getMediaFields(item), item.attachment.file), options);
+        return postRecord(
+          '/media',
+          await buildForm(getMediaFields(item), item.attachment.file),
+          options,
+        );
       }
       const body = { ...item.values, id: item.id, recorded_at: item.recordedAt };
       if (item.kind === 'update') {
-        return post(`/projects/${item.project.id}/updates`, body, options);
+        return postRecord(`/projects/${item.project.id}/updates`, body, options);
       }
-      return post('/reports', { ...body, photo_ids: item.photos.map(({ id }) => id) }, options);
+      return postRecord(
+        '/reports',
+        { ...body, photo_ids: item.photos.map(({ id }) => id) },
+        options,
+      );
     },
   };
 }

@@ -4,18 +4,17 @@ import { createPickedFile, importPhoto } from '../testing/fixtures';
 import { fileStore } from './fileStore';
 import { MissingFileError } from './types';
 
-test('an imported file outlives the cache directory', async () => {
+test('an imported file moves out of the cache directory', async () => {
   const pickedFile = createPickedFile('site photo');
   const file = await fileStore.importFile(pickedFile.uri, 'image/jpeg');
 
-  pickedFile.delete();
-
   const { uri } = await fileStore.openUri(file);
   expect(await new File(uri).text()).toBe('site photo');
+  expect(pickedFile.exists).toBe(false);
   expect(file.byteCount).toBe(10);
 });
 
-test('a file part refers to the stored file by URI, so that it streams from disk', async () => {
+test('a file part refers to the stored file by URI', async () => {
   const file = await fileStore.importFile(createPickedFile().uri, 'video/mp4');
   const formData = { append: jest.fn() };
 

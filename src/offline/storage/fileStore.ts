@@ -5,7 +5,7 @@ import { MissingFileError, type FileStore, type LocalFile } from './types';
 
 declare global {
   interface FormData {
-    /** React Native streams such a part from disk. */
+    /** React Native reads such a part in native code, so its bytes never enter JavaScript. */
     append(name: string, part: { uri: string; name: string; type: string }): void;
   }
 }
@@ -35,7 +35,8 @@ export const fileStore: FileStore = {
   async importFile(uri, mimeType) {
     const id = randomUUID();
     getFileDirectory(id).create({ intermediates: true });
-    await new File(uri).copy(getStoredFile({ id, mimeType }));
+    // A copy of a video would need up to 100 MB more on a phone that is nearly full.
+    await new File(uri).move(getStoredFile({ id, mimeType }));
     return { id, mimeType, byteCount: getStoredFile({ id, mimeType }).size };
   },
 

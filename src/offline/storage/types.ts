@@ -19,7 +19,7 @@ export interface KeyValueStore {
 }
 
 export interface FileStore {
-  /** Copies the file at `uri`, such as a picker's result in the cache directory, to durable storage. */
+  /** Moves the temporary file at `uri`, such as a picker's result, to durable storage. */
   importFile(uri: string, mimeType: string): Promise<LocalFile>;
   /** Returns a URI for display, and the function that releases it. */
   openUri(file: Pick<LocalFile, 'id' | 'mimeType'>): Promise<{ uri: string; release: () => void }>;

@@ -29,8 +29,7 @@ export function AddMediaForm({ project }: { project: ProjectDetail }) {
   const { field, fieldState } = useController({ control: form.control, name: 'attachments' });
 
   async function enqueueUploads({ attachments }: z.infer<typeof schema>) {
-    await enqueueMedia({ id: project.id, name: project.name }, attachments);
-    await draft.clear();
+    await draft.commit((draftKey) => enqueueMedia(project, attachments, draftKey));
     if (!isOnline) showToast(t('add.savedOffline'), 'info');
     navigation.goBack();
   }
@@ -45,7 +44,9 @@ export function AddMediaForm({ project }: { project: ProjectDetail }) {
     >
       <View className="gap-1">
         <Text variant="overline">{t(`common:category.${project.category}`)}</Text>
-        <Text variant="heading">{project.name}</Text>
+        <Text variant="heading" numberOfLines={3}>
+          {project.name}
+        </Text>
       </View>
       {draft.isRestored && field.value.length > 0 && <Notice message={t('add.draftRestored')} />}
       {draft.isLoaded && (

@@ -59,7 +59,7 @@ export function MediaTab({ project }: { project: ProjectDetail }) {
         {t('tab.uploads')}
       </Text>
       {uploads.map((upload) => (
-        <OutboxItemCard key={upload.id} item={upload} />
+        <OutboxItemCard key={upload.id} item={upload} isInsideProject />
       ))}
     </View>
   );

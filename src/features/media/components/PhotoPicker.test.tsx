@@ -13,6 +13,8 @@ import { getCurrentRoute, renderScreen } from '@/testing/render';
 import { useReopenInterruptedForm } from '../hooks/useReopenInterruptedForm';
 import { loadInterruptedRoute } from '../services/interruptedPick';
 import { buildPhotoAsset, denyPickerPermission, stubPickedAssets } from '../testing/stubPicker';
+// Loading the lazy pager's libraries inside a test can exceed the timeout of a query.
+import './gallery/Pager';
 import { PhotoPicker } from './PhotoPicker';
 
 const LIMIT_MESSAGE = 'You can attach up to 4 photos. Remove one to add another.';

@@ -31,7 +31,13 @@ export function PickerTile({ icon, caption, isLoading, className, ...props }: Pi
         <Icon name={icon} size={24} color="accent-text" />
       )}
       {caption ? (
-        <Text variant="caption" weight="semibold" color="accent-text" className="text-center">
+        <Text
+          variant="caption"
+          weight="semibold"
+          color="accent-text"
+          maxFontSizeMultiplier={1.5}
+          className="text-center"
+        >
           {caption}
         </Text>
       ) : null}

@@ -8,6 +8,8 @@ import { buildProjectDetail, PROJECT_ID } from '@/features/projects/testing/buil
 import { getCurrentRoute, renderScreen } from '@/testing/render';
 import { stubApi, stubApiFailure } from '@/testing/stubApi';
 
+// Loading the lazy pager's libraries inside a test can exceed the timeout of a query.
+import '../components/gallery/Pager';
 import { buildMedia } from '../testing/buildMedia';
 import { listPlayingUris, setPlayerStatus } from '../testing/players';
 import { MediaViewerScreen } from './MediaViewerScreen';

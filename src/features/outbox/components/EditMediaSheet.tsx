@@ -10,12 +10,13 @@ import { useZodForm } from '@/components/form/useZodForm';
 import { Notice } from '@/components/Notice';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { Sheet } from '@/components/Sheet';
+import { MAX_CAPTION_LENGTH } from '@/features/media/limits';
 import { editMedia, mediaAttachmentSchema, useEditedItem, type MediaItem } from '@/offline';
 
 const detailsSchema = mediaAttachmentSchema.pick({ source: true, caption: true });
 
 export function EditMediaSheet({ item, onClose }: { item: MediaItem; onClose: () => void }) {
-  const { t } = useTranslation(['outbox', 'common']);
+  const { t } = useTranslation(['outbox', 'common', 'media']);
   useEditedItem(item.id, 'media');
   const form = useZodForm(detailsSchema, item.attachment);
   const { field: source } = useController({ control: form.control, name: 'source' });
@@ -32,7 +33,7 @@ export function EditMediaSheet({ item, onClose }: { item: MediaItem; onClose: ()
             label={t('editMedia.source')}
             options={detailsSchema.shape.source.options.map((value) => ({
               value,
-              label: t(`sources.${value}`),
+              label: t(`media:source.${value}`),
             }))}
             value={source.value}
             onChange={source.onChange}
@@ -42,6 +43,7 @@ export function EditMediaSheet({ item, onClose }: { item: MediaItem; onClose: ()
           control={form.control}
           name="caption"
           label={t('editMedia.caption')}
+          maxLength={MAX_CAPTION_LENGTH}
           isOptional
         />
         {errorMessage ? <Notice color="danger" message={errorMessage} /> : null}

@@ -18,9 +18,12 @@ export function ItemActions({ item, title, hasAttachedMedia }: ItemActionsProps)
   const navigation = useNavigation();
   const [overlay, setOverlay] = useState<'discard' | 'editMedia' | null>(null);
   const closeOverlay = () => setOverlay(null);
-  const retry = () => retryItem(item.id).catch(showErrorToast);
+  const retrySending = () => retryItem(item.id).catch(showErrorToast);
   // The server would refuse the same invalid content again.
   const canRetryRefusal = item.status === 'failed' && item.error?.status !== 422;
+  // The update's form does not open for a project that is deleted or no longer assigned.
+  const isProjectInaccessible =
+    item.kind === 'update' && ['forbidden', 'not_found'].includes(item.error?.code ?? '');
 
   function editItem() {
     if (item.kind === 'media') setOverlay('editMedia');
@@ -35,9 +38,11 @@ export function ItemActions({ item, title, hasAttachedMedia }: ItemActionsProps)
 
   return (
     <View className="-mx-1 -mb-3 -mt-1 flex-row flex-wrap gap-x-4">
-      {item.isEditable && renderAction(t('common:actions.edit'), 'create-outline', editItem)}
-      {item.status === 'retrying' && renderAction(t('actions.retryNow'), 'refresh', retry)}
-      {canRetryRefusal && renderAction(t('common:actions.retry'), 'refresh', retry)}
+      {item.isEditable &&
+        !isProjectInaccessible &&
+        renderAction(t('common:actions.edit'), 'create-outline', editItem)}
+      {item.status === 'retrying' && renderAction(t('actions.retryNow'), 'refresh', retrySending)}
+      {canRetryRefusal && renderAction(t('common:actions.retry'), 'refresh', retrySending)}
       {item.status === 'sending'
         ? renderAction(t('actions.cancelUpload'), 'close', () => setOverlay('discard'))
         : renderAction(t('actions.discard'), 'trash-outline', () => setOverlay('discard'))}

@@ -21,9 +21,15 @@ const pillStyles = {
 
 const fallbackIcons = { update: 'trending-up', media: 'videocam', report: 'image' } as const;
 
-export function OutboxItemCard({ item }: { item: PendingItem }) {
+type OutboxItemCardProps = {
+  item: PendingItem;
+  /** Leaves out the project's name, which the screen already shows. */
+  isInsideProject?: boolean;
+};
+
+export function OutboxItemCard({ item, isInsideProject = false }: OutboxItemCardProps) {
   const { t } = useTranslation('outbox');
-  const { overline, title, detail, explanation } = useItemText(item);
+  const { overline, title, detail, explanation } = useItemText(item, isInsideProject);
   const attachedMedia = getAttachedMedia(usePendingItems(), item.id);
   const files = [item, ...attachedMedia].flatMap(getItemFiles);
   const pill = item.status === 'sending' || item.status === 'failed' ? item.status : 'queued';

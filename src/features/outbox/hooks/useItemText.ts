@@ -6,25 +6,35 @@ import { toApiError, useIsOnline, type ItemError, type PendingItem } from '@/off
 import { formatDate } from '@/utils/dates';
 import { formatPercent } from '@/utils/numbers';
 
+function joinParts(...parts: (string | false)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
 /** The sentences that describe `item` and its state to the user. */
-export function useItemText(item: PendingItem) {
-  const { t } = useTranslation(['outbox', 'common']);
+export function useItemText(item: PendingItem, isInsideProject: boolean) {
+  const { t } = useTranslation(['outbox', 'common', 'media']);
   const isOnline = useIsOnline();
 
   function getHeading(): { overline: string; title: string; detail?: string } {
     switch (item.kind) {
       case 'update':
         return {
-          overline: t('kinds.update'),
-          title: `${formatPercent(item.values.actual_pct)} · ${item.project.name}`,
-          detail: [formatDate(item.values.date), item.values.note].filter(Boolean).join(' · '),
+          overline: t('progressUpdate'),
+          title: joinParts(
+            formatPercent(item.values.actual_pct),
+            !isInsideProject && item.project.name,
+          ),
+          detail: joinParts(formatDate(item.values.date), item.values.note),
         };
-      case 'media':
+      case 'media': {
+        const { kind, source, caption, takenAt } = item.attachment;
+        const captureTime = formatDate(takenAt, 'd MMM, HH:mm');
         return {
-          overline: `${t(`kinds.${item.attachment.kind}`)} · ${t(`sources.${item.attachment.source}`)}`,
-          title: item.project.name,
-          detail: item.attachment.caption,
+          overline: joinParts(t(`media:kind.${kind}`), t(`media:source.${source}`)),
+          title: isInsideProject ? captureTime : item.project.name,
+          detail: caption || (isInsideProject ? undefined : captureTime),
         };
+      }
       case 'report':
         return {
           overline: t(`common:category.${item.values.category}`),
@@ -37,7 +47,8 @@ export function useItemText(item: PendingItem) {
     if (error.errors.length > 0) return error.errors.map(getFieldErrorMessage).join(' ');
     if (error.code === 'forbidden') return t('explanations.forbidden');
     if (error.code === 'id_conflict') return t('explanations.conflict');
-    if (error.status === 404 && item.kind !== 'report') return t('explanations.projectNotFound');
+    if (error.code === 'not_found' && item.kind !== 'report')
+      return t('explanations.projectNotFound');
     return getErrorMessage(toApiError(error));
   }
 

@@ -7,9 +7,9 @@ export const en = {
     'Unsent items are saved on this device. They send when the account that made them signs in.',
   otherAccount:
     'This device also holds unsent items of another account. They wait for its sign-in.',
+  keepOpen: 'Tilik sends only while it is open. Open it when you have a signal again.',
   sections: { failed: 'Needs your attention', waiting: 'Waiting to send' },
-  kinds: { update: 'Progress update', photo: 'Photo', video: 'Video' },
-  sources: { ground: 'Ground', drone: 'Drone' },
+  progressUpdate: 'Progress update',
   pills: { queued: 'Queued', sending: 'Sending', failed: 'Not sent' },
   explanations: {
     offline: 'Saved on this phone. It sends when you are back online.',

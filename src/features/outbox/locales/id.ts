@@ -11,9 +11,9 @@ export const id: Translation<typeof en> = {
     'Data yang belum terkirim tersimpan di perangkat ini, dan dikirim setelah akun pembuatnya masuk.',
   otherAccount:
     'Perangkat ini juga menyimpan data akun lain yang belum terkirim. Data itu menunggu akunnya masuk.',
+  keepOpen: 'Data hanya dikirim saat Tilik terbuka. Buka kembali Tilik setelah ada sinyal.',
   sections: { failed: 'Perlu tindakan', waiting: 'Dalam antrean' },
-  kinds: { update: 'Laporan progres', photo: 'Foto', video: 'Video' },
-  sources: { ground: 'Darat', drone: 'Drone' },
+  progressUpdate: 'Laporan progres',
   pills: { queued: 'Menunggu Dikirim', sending: 'Mengirim', failed: 'Gagal Dikirim' },
   explanations: {
     offline: 'Tersimpan di ponsel ini. Dikirim saat Anda kembali online.',
@@ -43,7 +43,7 @@ export const id: Translation<typeof en> = {
     messageWithMedia:
       'Data dihapus dari perangkat ini beserta foto dan videonya, dan tidak akan dikirim.',
     mayHaveArrived: 'Data mungkin sudah sampai di server. Jika demikian, data tetap ada di sana.',
-    keep: 'Simpan',
+    keep: 'Jangan buang',
   },
   editMedia: { title: 'Ubah media', source: 'Sumber', caption: 'Keterangan' },
   toasts: {

@@ -71,6 +71,22 @@ test.each([
   expect(screen.getByText(expectedExplanation)).toBeVisible();
 });
 
+test("a proxy's 404 is retried, and does not count as a deleted project", async () => {
+  await enqueueUpdateThatFails({ status: 404 });
+
+  renderScreen(<OutboxScreen />);
+
+  expect(screen.getByText(/The server has not confirmed it yet/)).toBeVisible();
+});
+
+test('an update of a project that is no longer assigned offers no Edit', async () => {
+  await enqueueUpdateThatFails({ status: 403, code: 'forbidden' });
+
+  renderScreen(<OutboxScreen />);
+
+  expect(screen.queryByRole('button', { name: /^Edit/ })).toBeNull();
+});
+
 test('an update behind a refused one says what it waits for', async () => {
   await enqueueUpdateThatFails({ status: 403 });
   await enqueueUpdate(BRIDGE, buildUpdateValues(50), []);

@@ -46,6 +46,13 @@ export function OutboxScreen() {
             {`${t(`sections.${section.key}`)} · ${section.data.length}`}
           </Text>
         )}
+        renderSectionFooter={({ section }) =>
+          section.key === 'waiting' ? (
+            <Text variant="caption" color="muted" className="px-1 pb-3">
+              {t('keepOpen')}
+            </Text>
+          ) : null
+        }
         renderItem={({ item }) => (
           <View className="pb-3">
             <OutboxItemCard item={item} />

@@ -18,7 +18,7 @@ export function PendingUpdates({ project }: { project: Pick<ProjectDetail, 'id'>
         {t('pendingTitle')}
       </Text>
       {items.map((item) => (
-        <OutboxItemCard key={item.id} item={item} />
+        <OutboxItemCard key={item.id} item={item} isInsideProject />
       ))}
     </View>
   );

@@ -52,7 +52,9 @@ export function ProgressComparison({
 
   return (
     <Card className="gap-3">
-      <Text variant="cardTitle">{project.name}</Text>
+      <Text variant="cardTitle" numberOfLines={2}>
+        {project.name}
+      </Text>
       <View className="flex-row flex-wrap justify-between gap-x-4 gap-y-2">
         <Figure label={t('previous')} value={formatPercent(previousPct)} />
         <Figure label={plannedLabel} value={formatPercent(project.planned_pct)} />

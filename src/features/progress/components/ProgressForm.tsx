@@ -13,7 +13,6 @@ import { MediaPicker } from '@/features/media/components/MediaPicker';
 import type { ProjectDetail } from '@/features/projects/types';
 import { useStackNavigation } from '@/navigation/hooks';
 import { useIsOnline, type UpdateItem } from '@/offline';
-import { formatDate } from '@/utils/dates';
 import { formatPercent } from '@/utils/numbers';
 
 import { useProgressForm } from '../hooks/useProgressForm';
@@ -25,6 +24,7 @@ import {
   type UpdateFormOutput,
 } from '../utils/updateSchema';
 import { ProgressComparison } from './ProgressComparison';
+import { RestoredDraftNotice } from './RestoredDraftNotice';
 
 const QUICK_INCREMENTS = [1, 2, 5, 10];
 
@@ -34,7 +34,10 @@ export function ProgressForm({ project, editedItem }: ProgressFormProps) {
   const { t } = useTranslation('progress');
   const navigation = useStackNavigation();
   const isOnline = useIsOnline();
-  const { form, history, today, draft, save, startOver } = useProgressForm(project, editedItem);
+  const { form, history, today, draft, saveUpdate, discardDraft } = useProgressForm(
+    project,
+    editedItem,
+  );
   const { control } = form;
   const [actualPct, note, date] = useWatch({ control, name: ['actual_pct', 'note', 'date'] });
   const { field: attachments } = useController({ control, name: 'attachments' });
@@ -49,7 +52,7 @@ export function ProgressForm({ project, editedItem }: ProgressFormProps) {
   }
 
   async function saveAndClose(values: UpdateFormOutput) {
-    await save(values);
+    await saveUpdate(values);
     if (!isOnline) showToast(t('savedOffline'), 'info');
     if (editedItem) navigation.goBack();
     else navigation.popTo('ProjectDetail', { projectId: project.id, tab: 'progress' });
@@ -63,19 +66,7 @@ export function ProgressForm({ project, editedItem }: ProgressFormProps) {
       onSubmit={saveAndClose}
       shouldConfirmDiscard={editedItem !== undefined}
     >
-      {draft.isRestored && (
-        <Notice
-          icon="document-text"
-          message={t('draftRestored', { date: formatDate(date || today) })}
-        >
-          <Button
-            variant="text"
-            label={t('startOver')}
-            className="-mb-2 -ml-1"
-            onPress={startOver}
-          />
-        </Notice>
-      )}
+      {draft.isRestored && <RestoredDraftNotice date={date || today} onDiscard={discardDraft} />}
       <ProgressComparison {...{ project, today, previousPct, enteredPct }} />
 
       <View className="gap-2.5">

@@ -50,16 +50,15 @@ export function useProgressForm(project: ProjectDetail, editedItem: UpdateItem |
     if (refusal) applyServerErrors(form, toApiError(refusal));
   }, [form, refusal]);
 
-  async function save({ attachments, ...values }: UpdateFormOutput): Promise<void> {
+  async function saveUpdate({ attachments, ...values }: UpdateFormOutput): Promise<void> {
     if (editedItem) return editUpdate(editedItem.id, values, attachments);
-    await enqueueUpdate(project, values, attachments);
-    await draft.clear();
+    await draft.commit((draftKey) => enqueueUpdate(project, values, attachments, draftKey));
   }
 
-  async function startOver(): Promise<void> {
+  async function discardDraft(): Promise<void> {
     form.reset(emptyValues);
     await draft.clear();
   }
 
-  return { form, history, today, draft, save, startOver };
+  return { form, history, today, draft, saveUpdate, discardDraft };
 }

@@ -19,6 +19,8 @@ export const en = {
   savedOffline: 'Saved. It sends when you are back online.',
   draftRestored: 'Your unfinished update for {{date}} is restored.',
   startOver: 'Start over',
+  discardDraftTitle: 'Discard this draft?',
+  discardDraftMessage: 'Its note, photos and videos are deleted from Tilik.',
   notAssignedTitle: 'Not your project',
   notAssignedMessage: 'Only its supervisors record progress. An admin can assign you.',
   itemGoneTitle: 'This update can no longer be edited',

@@ -110,6 +110,19 @@ test('a draft is restored after the screen is destroyed, and deleted once saved'
   expect(await AsyncStorage.getAllKeys()).not.toContainEqual(expect.stringContaining('draft:'));
 });
 
+test('Start over empties a restored draft only after a confirmation', async () => {
+  const firstRender = renderUpdateScreen();
+  await fillField('Actual progress', '45');
+  await act(async () => firstRender.unmount());
+  renderUpdateScreen();
+
+  await pressButton('Start over');
+  expect(screen.getByDisplayValue('45')).toBeOnTheScreen();
+  await pressButton('Discard');
+
+  await waitFor(() => expect(screen.queryByDisplayValue('45')).toBeNull());
+});
+
 test('a full disk is explained and keeps the form open', async () => {
   renderUpdateScreen();
   await fillField('Actual progress', '45');

@@ -7,8 +7,8 @@ const HISTORY = [
   { date: '2027-06-10', actual_pct: 25 },
 ];
 
-function listInvalidFields(values) {
-  const result = createUpdateSchema(HISTORY, '2027-07-01').safeParse({
+function listInvalidFields(values, history = HISTORY) {
+  const result = createUpdateSchema(history, '2027-07-01').safeParse({
     actual_pct: 45,
     note: '',
     date: '2027-07-01',
@@ -39,4 +39,13 @@ test.each([
   ['a back-dated value above its predecessor', { actual_pct: 26, date: '2027-06-15' }, []],
 ])('validation of %s', (_name, values, expectedFields) => {
   expect(listInvalidFields(values)).toEqual(expectedFields);
+});
+
+test.each([
+  ['2027-06-20', []],
+  ['2027-06-21', ['actual_pct']],
+])('validation of a second 100 on %s, after one on 20 June', (date, expectedFields) => {
+  const history = [{ date: '2027-06-20', actual_pct: 100 }];
+
+  expect(listInvalidFields({ actual_pct: 100, date }, history)).toEqual(expectedFields);
 });

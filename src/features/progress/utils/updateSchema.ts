@@ -8,13 +8,22 @@ export const MAX_NOTE_LENGTH = 2000;
 
 export type DatedValue = { date: string; actual_pct: number };
 
-/** Returns the value that an update on `date` follows. `history` is in the order of recording. */
-export function findPreviousPct(history: DatedValue[], date: string): number {
+/** Returns the entry that an update on `date` follows. `history` is in the order of recording. */
+function findPreviousEntry(history: DatedValue[], date: string): DatedValue | undefined {
   let previous: DatedValue | undefined;
   for (const entry of history) {
     if (entry.date <= date && (!previous || entry.date >= previous.date)) previous = entry;
   }
-  return previous?.actual_pct ?? 0;
+  return previous;
+}
+
+export function findPreviousPct(history: DatedValue[], date: string): number {
+  return findPreviousEntry(history, date)?.actual_pct ?? 0;
+}
+
+function isRepeatedCompletion(history: DatedValue[], { actual_pct, date }: DatedValue): boolean {
+  const previous = findPreviousEntry(history, date);
+  return actual_pct === 100 && previous?.actual_pct === 100 && previous.date < date;
 }
 
 /** Counts code points, as the server does, so an emoji is one character. */
@@ -39,8 +48,11 @@ export function createUpdateSchema(history: DatedValue[], today: string) {
         !(actual_pct < findPreviousPct(history, date)) ||
         countNoteCharacters(note) >= MIN_DECREASE_NOTE_LENGTH,
       createIssue('decrease_needs_note', { path: ['note'], limit: MIN_DECREASE_NOTE_LENGTH }),
+    )
+    .refine(
+      (values) => !isRepeatedCompletion(history, values),
+      createIssue('already_completed', { path: ['actual_pct'] }),
     );
 }
 
-export type UpdateFormInput = z.input<ReturnType<typeof createUpdateSchema>>;
 export type UpdateFormOutput = z.output<ReturnType<typeof createUpdateSchema>>;
