@@ -3,7 +3,7 @@
 from collections.abc import Callable, Iterator
 from contextlib import contextmanager
 from dataclasses import dataclass, field
-from datetime import date, datetime
+from datetime import UTC, date, datetime
 from uuid import UUID
 
 import structlog
@@ -28,6 +28,10 @@ class Transaction:
     def today(self) -> date:
         """The date of `now` in the region's time zone."""
         return self.now.astimezone(self.services.region.time_zone).date()
+
+    def cap_timestamp(self, client_timestamp: datetime | None) -> datetime:
+        """Return `client_timestamp` in UTC, or `now` when it is absent or later."""
+        return min(client_timestamp or self.now, self.now).astimezone(UTC)
 
     def mark_project_changed(self, project_id: UUID) -> None:
         """Invalidate every process's cached reads of `project_id` when this commits."""

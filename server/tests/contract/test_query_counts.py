@@ -18,6 +18,7 @@ WRITE_ROUTES = [
     "POST /projects/{project_id}/comments",
     "POST /media",
     "POST /reports",
+    "PATCH /reports/{report_id}",
     "POST /alerts/read-all",
     "DELETE /account",
 ]

@@ -39,6 +39,12 @@ def test_description_that_starts_with_an_equals_sign_stays_text(admin, citizen):
     assert list_rows(admin)[0]["Description"].data_type == "s"
 
 
+def test_description_that_looks_like_rich_text_markup_stays_text(admin, citizen):
+    file_report(citizen, description="<r>Jalan & jembatan</r>")
+
+    assert list_rows(admin)[0]["Description"].value == "<r>Jalan & jembatan</r>"
+
+
 def test_workbook_names_no_citizen(admin, create_user):
     file_report(create_user("citizen", display_name="Siti Rahayu"))
 

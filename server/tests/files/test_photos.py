@@ -4,7 +4,7 @@ from io import BytesIO
 import pytest
 from hypothesis import given
 from hypothesis import strategies as st
-from PIL import ExifTags, Image
+from PIL import ExifTags, Image, PngImagePlugin
 
 from tests.support.files import (
     DEVICE_NAME,
@@ -74,6 +74,28 @@ def test_large_photo_is_scaled_down(process, image_format):
     assert (photo.width, photo.height) == (2048, 512)
     assert read_image(photo.path).getpixel((2047, 511)) == pytest.approx((0, 0, 255), abs=5)
     assert read_image(photo.thumbnail_path).size == (640, 160)
+
+
+def test_large_photo_is_not_decoded_in_the_worker_process(process, monkeypatch):
+    content = create_photo((4000, 3000), "PNG")
+    monkeypatch.setattr(PngImagePlugin.PngImageFile, "load", lambda _: pytest.fail("decoded"))
+
+    assert process(content).width == 2048
+
+
+def test_large_photo_is_upright(process):
+    exif = Image.Exif()
+    exif[ExifTags.Base.Orientation] = 6
+
+    photo = process(encode_image(create_test_image((4000, 3000)), exif=exif))
+
+    assert (photo.width, photo.height) == (1500, 2000)
+
+
+def test_truncated_large_photo_is_damaged(process):
+    content = create_photo((4000, 3000), "PNG")
+
+    assert get_error(process, content[: len(content) // 2]).code == "damaged_photo"
 
 
 def test_output_of_a_noisy_photo_stays_within_2_mb(process):

@@ -77,6 +77,39 @@ def test_merged_headers_are_joined_with_their_subheaders():
     assert list_row_numbers(table) == [4]
 
 
+def read_merged_rows(rows, *cell_ranges):
+    def merge_cells(workbook):
+        for cell_range in cell_ranges:
+            workbook.active.merge_cells(cell_range)
+
+    return [row.cells for row in read_table(create_workbook({"Rekap": rows}, merge_cells)).rows]
+
+
+def test_cell_merged_over_several_projects_describes_each():
+    rows = [
+        ["Nama Paket", "Pagu", "Tahun Anggaran"],
+        ["Jalan Mawar", 500, 2026],
+        ["Jalan Melati", 600],
+        ["Jalan Dahlia", 700],
+    ]
+
+    assert read_merged_rows(rows, "C2:C3") == [
+        ["Jalan Mawar", 500, 2026],
+        ["Jalan Melati", 600, 2026],
+        ["Jalan Dahlia", 700],
+    ]
+
+
+def test_amount_merged_over_several_projects_is_not_repeated():
+    rows = [
+        ["Nama Paket", "Pagu", "Nilai Kontrak"],
+        ["Jalan Mawar", 900, 400],
+        ["Jalan Melati", None, 500],
+    ]
+
+    assert read_merged_rows(rows, "B2:B3")[1] == ["Jalan Melati", "", 500]
+
+
 def test_group_header_above_the_header_excludes_planned_progress():
     table = read_table(create_csv(";;Rencana", "Nama Paket;Pagu;Fisik", "Jalan Mawar;500;60"))
 

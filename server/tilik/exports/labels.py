@@ -61,6 +61,13 @@ PROJECT_STATUS_LABELS = {
     "completed": Text("Completed", "Selesai"),
 }
 
+REPORT_STATUS_LABELS = {
+    "submitted": Text("Submitted", "Terkirim"),
+    "in_review": Text("In review", "Diverifikasi"),
+    "in_progress": Text("In progress", "Ditindaklanjuti"),
+    "resolved": Text("Resolved", "Selesai"),
+    "rejected": Text("Rejected", "Ditolak"),
+}
 AS_OF = Text("As of {}", "Keadaan per {}")
 
 

@@ -6,10 +6,16 @@ from sqlalchemy import Select, select
 from sqlalchemy.orm import aliased
 from sqlmodel import col
 
-from tilik.exports.labels import CATEGORY_LABELS, FIELD_LABELS, Language, Text, describe_as_of
+from tilik.exports.labels import (
+    CATEGORY_LABELS,
+    FIELD_LABELS,
+    REPORT_STATUS_LABELS,
+    Language,
+    Text,
+    describe_as_of,
+)
 from tilik.exports.workbook import DATE_TIME, GENERAL, CellValue, SheetColumn, write_workbook
 from tilik.reports.models import Report
-from tilik.reports.notifications import STATUS_LABELS
 from tilik.transaction import Transaction
 
 SHEET_NAME = Text("Reports", "Aduan")
@@ -65,7 +71,7 @@ def _stream_rows(transaction: Transaction, language: Language) -> Iterator[list[
             report.district,
             report.lat,
             report.lng,
-            Text(*STATUS_LABELS[report.status]).translate(language),
+            REPORT_STATUS_LABELS[report.status].translate(language),
             report.staff_note,
             report.updated_at.astimezone(time_zone),
             report.affected_count or None,

@@ -1,24 +1,32 @@
 """Turns an uploaded image into an upright JPEG without metadata, and a thumbnail."""
 
-import math
+import subprocess
+import sys
 from io import BytesIO
 from pathlib import Path
 from typing import BinaryIO
 
-from PIL import ExifTags, Image, ImageOps, UnidentifiedImageError
+from PIL import Image, UnidentifiedImageError
 
 from tilik.body_limit import MEGABYTE
 from tilik.errors import InvalidFieldError
+from tilik.files import photo_reduction
+from tilik.files.photo_reduction import (
+    DECODER_ERROR_EXIT_CODE,
+    DECODER_ERRORS,
+    PHOTO_FORMATS,
+    STORED_SIDE_PIXELS,
+    reduce_photo,
+)
 from tilik.files.processed import ProcessedFile
 
 MAX_PHOTO_BYTES = 2 * MEGABYTE
 MAX_MEGAPIXELS = 40
-PHOTO_FORMATS = ("JPEG", "PNG", "WEBP")
-STORED_SIDE_PIXELS = 2048
-MIN_DECODED_SIDE_PIXELS = 1400
 THUMBNAIL_SIDE_PIXELS = 640
 JPEG_QUALITIES = (85, 70, 50, 30)
-STRIP_ROW_COUNT = 128
+# The app reduces a photo to less than this before it uploads it.
+MAX_IN_PROCESS_PIXELS = STORED_SIDE_PIXELS**2
+SUBPROCESS_TIMEOUT_SECONDS = 60
 
 
 def process_photo(source: BinaryIO, output_directory: Path) -> ProcessedFile:
@@ -50,39 +58,37 @@ def _decode_photo(source: BinaryIO) -> Image.Image:
     try:
         with Image.open(source, formats=PHOTO_FORMATS) as original:
             check_pixel_count(*original.size)
-            image = _copy_reduced_pixels(original)
-            orientation = original.getexif().get(ExifTags.Base.Orientation, 1)
+            if original.width * original.height <= MAX_IN_PROCESS_PIXELS:
+                return reduce_photo(original)
     except UnidentifiedImageError:
         message = "file is not a JPEG, PNG or WebP image"
         raise InvalidFieldError("file", "unsupported_photo", message) from None
     except Image.DecompressionBombError:
         raise _create_pixel_error() from None
-    except (OSError, SyntaxError, ValueError) as error:  # Pillow's decoders raise all three.
-        message = f"file is a truncated or corrupt image: {error}"
-        raise InvalidFieldError("file", "damaged_photo", message) from None
-    image.thumbnail((STORED_SIDE_PIXELS, STORED_SIDE_PIXELS))
-    image.getexif()[ExifTags.Base.Orientation] = orientation
-    ImageOps.exif_transpose(image, in_place=True)
-    return image
+    except DECODER_ERRORS as error:
+        raise _create_damaged_error(str(error)) from None
+    return _reduce_in_subprocess(source)
 
 
-def _copy_reduced_pixels(original: Image.Image) -> Image.Image:
-    """Copy the pixels alone onto white, reduced by a whole factor towards the stored size.
+def _reduce_in_subprocess(source: BinaryIO) -> Image.Image:
+    """Decoding 40 megapixels takes up to 500 MB. If that exhausts memory, the worker survives."""
+    source.seek(0)
+    result = subprocess.run(
+        [sys.executable, "-P", photo_reduction.__file__],
+        input=source.read(),
+        capture_output=True,
+        timeout=SUBPROCESS_TIMEOUT_SECONDS,
+        check=False,
+    )
+    if result.returncode == DECODER_ERROR_EXIT_CODE:
+        raise _create_damaged_error(result.stderr.decode().rpartition("\n")[2])
+    result.check_returncode()
+    return Image.open(BytesIO(result.stdout), formats=["PPM"])
 
-    It works in strips because a mode conversion of 40 megapixels allocates another 160 MB.
-    """
-    # A JPEG decoder can halve the size up to three times, which saves most of the memory.
-    scale = MIN_DECODED_SIDE_PIXELS / max(original.size)
-    original.draft(None, (math.ceil(original.width * scale), math.ceil(original.height * scale)))
-    width, height = original.size
-    factor = max(1, max(width, height) // STORED_SIDE_PIXELS)
-    image = Image.new("RGB", (math.ceil(width / factor), math.ceil(height / factor)), "white")
-    strip_height = STRIP_ROW_COUNT * factor
-    for top in range(0, height, strip_height):
-        strip = original.crop((0, top, width, min(top + strip_height, height)))
-        strip = strip.convert("RGBA").reduce(factor)
-        image.paste(strip, (0, top // factor), mask=strip)
-    return image
+
+def _create_damaged_error(cause: str) -> InvalidFieldError:
+    message = f"file is a truncated or corrupt image: {cause}"
+    return InvalidFieldError("file", "damaged_photo", message)
 
 
 def _encode_jpeg(image: Image.Image) -> bytes:

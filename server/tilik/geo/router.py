@@ -48,7 +48,7 @@ async def search_addresses(
 ) -> GeocodeResultList:
     """Villages whose name or district matches `q`, best match first."""
     villages = services.region.search_villages(q, limit)
-    return GeocodeResultList(items=[_to_geocode_result(village) for village in villages])
+    return GeocodeResultList(items=[_create_geocode_result(village) for village in villages])
 
 
 @router.get("/reverse")
@@ -62,7 +62,7 @@ async def reverse_geocode(services: ServicesDep, lat: Latitude, lng: Longitude) 
             f"lat ({lat}), lng ({lng}) is {distance_km:.1f} km outside the region; "
             f"the limit is {MAX_DISTANCE_OUTSIDE_KM} km",
         )
-    return _to_geocode_result(services.region.find_nearest_village(lat, lng))
+    return _create_geocode_result(services.region.find_nearest_village(lat, lng))
 
 
 @router.get("/villages", response_model=VillageList)
@@ -76,7 +76,7 @@ def get_base_map(request: Request, services: ServicesDep) -> Response:
     return _serialize_base_map(services.region).create_response(request)
 
 
-def _to_geocode_result(village: Village) -> GeocodeResult:
+def _create_geocode_result(village: Village) -> GeocodeResult:
     return GeocodeResult(
         address=f"{village.name}, {village.district}",
         village=village.name,
@@ -89,7 +89,7 @@ def _to_geocode_result(village: Village) -> GeocodeResult:
 @lru_cache(maxsize=1)
 def _serialize_villages(region: Region) -> CachedResponse:
     items = [
-        VillagePublic(**_to_geocode_result(village).model_dump(), is_located=village.is_located)
+        VillagePublic(**_create_geocode_result(village).model_dump(), is_located=village.is_located)
         for village in region.villages
     ]
     return CachedResponse.from_json(VillageList(items=items).model_dump_json().encode())

@@ -9,7 +9,7 @@ from sqlmodel import Session, col, select
 
 from tilik.projects.models import Project
 
-BATCH_SIZE = 200
+BATCH_SIZE = 100
 
 Item = TypeVar("Item")
 

@@ -25,15 +25,20 @@ from tilik.imports.reading.files import Row
 from tilik.imports.reading.table import Table
 
 
-@dataclass
+@dataclass(slots=True)
 class ParsedRow:
     source: Row
+    # By field name. Every row of a table shares it.
+    column_letters: Mapping[str, str]
     # By field name. A blank or unreadable cell has no entry.
     values: dict[str, Any] = dataclasses.field(default_factory=dict)
-    # The cell that each value came from, such as "E7".
-    references: dict[str, str] = dataclasses.field(default_factory=dict)
     errors: list[Problem] = dataclasses.field(default_factory=list)
     warnings: list[Problem] = dataclasses.field(default_factory=list)
+
+    def find_reference(self, field: str) -> str | None:
+        """Return the cell that holds `field`, such as "E7"."""
+        letter = self.column_letters.get(field)
+        return f"{letter}{self.source.number}" if letter else None
 
 
 def detect_table_date_order(table: Table) -> DateOrder | None:
@@ -49,11 +54,11 @@ def parse_rows(
 ) -> list[ParsedRow]:
     """`defaults` holds the admin's one value for each field that has no column."""
     columns = {column.field: column for column in table.columns if column.field}
+    letters = {field.value: get_column_letter(item.index + 1) for field, item in columns.items()}
     parsed_rows = []
     for row in table.rows:
-        parsed = ParsedRow(row)
+        parsed = ParsedRow(row, letters)
         for field, column in columns.items():
-            parsed.references[field] = f"{get_column_letter(column.index + 1)}{row.number}"
             cell = row.get_cell(column.index)
             _parse_into(parsed, field, cell, column.multiplier, time_zone, date_order)
         for field, text in defaults.items():

@@ -61,8 +61,8 @@ def present_problems(
         RowProblem(
             field=problem.field,
             code=problem.code,
-            cell=row.references.get(problem.field),
-            message=describe_problem(problem, row.references.get(problem.field), language),
+            cell=row.find_reference(problem.field),
+            message=describe_problem(problem, row.find_reference(problem.field), language),
         )
         for problem in problems
     ]

@@ -47,7 +47,7 @@ class PlanContext:
     villages: VillageIndex
 
 
-@dataclass
+@dataclass(slots=True)
 class RowPlan:
     row: ParsedRow
     project_id: UUID | None

@@ -37,7 +37,7 @@ def fill_new_project(row: ParsedRow, values: dict[str, Any], villages: VillageIn
         values.setdefault(field, 0)
     if "category" not in values.keys() | unreadable_fields:
         values["category"] = find_category(values.get("name", "")) or ProjectCategory.OTHER
-        if "category" in row.references:
+        if "category" in row.column_letters:
             row.warnings.append(Problem("category", "category_from_name"))
 
     village_name, district = row.values.get("village"), row.values.get("district")

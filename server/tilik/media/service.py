@@ -1,5 +1,3 @@
-import datetime as dt
-from decimal import Decimal
 from functools import partial
 from uuid import UUID
 
@@ -58,7 +56,7 @@ def create_media(
         width=file.width,
         height=file.height,
         duration_seconds=file.duration_seconds,
-        taken_at=min(fields.taken_at or transaction.now, transaction.now).astimezone(dt.UTC),
+        taken_at=transaction.cap_timestamp(fields.taken_at),
         created_at=transaction.now,
     )
     transaction.session.add(media)
@@ -133,11 +131,6 @@ def _get_file_path(transaction: Transaction, project: Project, key: str) -> str:
     return create_signed_path(transaction.services, key)
 
 
-def _find_actual_pct(project: Project, date: dt.date) -> Decimal | None:
-    updates = [update for update in project.updates if update.date <= date]
-    return max(updates, key=lambda update: update.sort_key).actual_pct if updates else None
-
-
 def _present_media(
     transaction: Transaction, media: Media, project: Project, viewer: Profile | None
 ) -> MediaPublic:
@@ -147,6 +140,6 @@ def _present_media(
         file_path=_get_file_path(transaction, project, media.file_key),
         thumb_path=_get_file_path(transaction, project, get_thumbnail_key(media.file_key)),
         date=date,
-        actual_pct=_find_actual_pct(project, date),
+        actual_pct=project.find_actual_pct(date),
         can_delete=_can_delete(media, viewer),
     )

@@ -50,7 +50,7 @@ def validate_update(
         date=body.date or transaction.today,
         actual_pct=body.actual_pct,
         note=body.note,
-        recorded_at=min(body.recorded_at or transaction.now, transaction.now),
+        recorded_at=transaction.cap_timestamp(body.recorded_at),
         sequence_number=len(project.updates) + 1,
         created_at=transaction.now,
     )

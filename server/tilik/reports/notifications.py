@@ -1,20 +1,14 @@
 """The alerts and pushes that reports cause."""
 
+from collections.abc import Iterable
+
 from tilik.accounts.service import list_admin_ids
 from tilik.alerts.models import AlertKind
 from tilik.alerts.service import create_alerts
-from tilik.push.outbox import PushContent, PushText, enqueue_push
-from tilik.reports.models import Report, ReportStatus
+from tilik.exports.labels import REPORT_STATUS_LABELS
+from tilik.push.outbox import PushContent, PushText, enqueue_push, enqueue_pushes
+from tilik.reports.models import Report
 from tilik.transaction import Transaction
-
-# (English, Indonesian)
-STATUS_LABELS = {
-    ReportStatus.SUBMITTED: ("Submitted", "Terkirim"),
-    ReportStatus.IN_REVIEW: ("In review", "Diverifikasi"),
-    ReportStatus.IN_PROGRESS: ("In progress", "Ditindaklanjuti"),
-    ReportStatus.RESOLVED: ("Resolved", "Selesai"),
-    ReportStatus.REJECTED: ("Rejected", "Ditolak"),
-}
 
 
 def notify_admins(transaction: Transaction, report: Report) -> None:
@@ -29,17 +23,21 @@ def notify_admins(transaction: Transaction, report: Report) -> None:
     enqueue_push(transaction, admin_ids, content)
 
 
-def notify_author(transaction: Transaction, report: Report) -> None:
-    if report.author_id is None:
-        return
-    english_label, indonesian_label = STATUS_LABELS[report.status]
-    ticket, body = _format_ticket(report), report.staff_note or report.description
-    content = PushContent(
-        url=f"/reports/{report.id}",
-        english=PushText(f"Report {ticket}: {english_label}", body),
-        indonesian=PushText(f"Aduan {ticket}: {indonesian_label}", body),
+def notify_authors(transaction: Transaction, reports: Iterable[Report]) -> None:
+    enqueue_pushes(
+        transaction,
+        ((report.author_id, _create_status_push(report)) for report in reports if report.author_id),
     )
-    enqueue_push(transaction, [report.author_id], content)
+
+
+def _create_status_push(report: Report) -> PushContent:
+    label = REPORT_STATUS_LABELS[report.status]
+    ticket, body = _format_ticket(report), report.staff_note or report.description
+    return PushContent(
+        url=f"/reports/{report.id}",
+        english=PushText(f"Report {ticket}: {label.en}", body),
+        indonesian=PushText(f"Aduan {ticket}: {label.id}", body),
+    )
 
 
 def _format_ticket(report: Report) -> str:

@@ -12,7 +12,7 @@ from tilik.accounts.dependencies import (
 )
 from tilik.accounts.models import Role
 from tilik.dependencies import ServicesDep, TransactionDep, run_in_transaction
-from tilik.files.uploads import PHOTO, describe_upload_body, receive_upload, stage_upload
+from tilik.files.uploads import PHOTO, stage_upload
 from tilik.reports import nearby, photos, reading, service, triage
 from tilik.reports.access import check_is_author, get_report
 from tilik.reports.models import ReportCategory
@@ -30,6 +30,7 @@ from tilik.reports.schemas import (
     TriageRequest,
 )
 from tilik.schemas import Latitude, Longitude
+from tilik.upload_form import describe_upload_body, receive_upload
 
 router = APIRouter(tags=["reports"])
 

@@ -2,7 +2,7 @@
 
 from datetime import timedelta
 
-from sqlmodel import select
+from sqlmodel import insert, select
 
 from tilik.accounts.models import Profile
 from tilik.accounts.service import lock_profile
@@ -13,7 +13,7 @@ from tilik.rate_limits.service import RateLimit, consume_rate_limit
 from tilik.reports.access import lock_report_group
 from tilik.reports.groups import add_to_group, lock_joinable_group, remove_from_group
 from tilik.reports.models import Report, ReportStatus, StatusChange
-from tilik.reports.notifications import notify_admins, notify_author
+from tilik.reports.notifications import notify_admins, notify_authors
 from tilik.reports.photos import delete_report_photos, lock_unattached_photos
 from tilik.reports.schemas import ReportCreate, ReportUpdate
 from tilik.transaction import Transaction
@@ -42,7 +42,7 @@ def create_report(transaction: Transaction, body: ReportCreate, author: Profile)
     add_to_group(session, group, report)
     if group and group[0].status != report.status:
         # The group's notes were written for other people, so only its status carries over.
-        _record_status(transaction, report, group[0].status, note=None, author=None)
+        _record_status(transaction, [report], group[0].status, note=None, author=None)
     notify_admins(transaction, report)
     return report
 
@@ -55,11 +55,17 @@ def change_status(
     if body.status == ReportStatus.REJECTED and note is None:
         message = "staff_note is required when status is rejected"
         raise InvalidFieldError("staff_note", "rejection_needs_note", message)
-    for member in lock_report_group(transaction, report):
-        if member.status != body.status or note not in (None, member.staff_note):
-            _record_status(transaction, member, body.status, note, author)
-            member.unread = True
-            notify_author(transaction, member)
+    changed_reports = [
+        member
+        for member in lock_report_group(transaction, report)
+        if member.status != body.status or note not in (None, member.staff_note)
+    ]
+    if not changed_reports:
+        return
+    for member in changed_reports:
+        member.unread = True
+    _record_status(transaction, changed_reports, body.status, note, author)
+    notify_authors(transaction, changed_reports)
 
 
 def mark_report_read(transaction: Transaction, report: Report) -> None:
@@ -105,7 +111,7 @@ def _build_report(transaction: Transaction, body: ReportCreate, author: Profile)
         lng=body.lng,
         address=body.address or None,
         district=region.find_nearest_village(body.lat, body.lng).district,
-        recorded_at=min(body.recorded_at or transaction.now, transaction.now),
+        recorded_at=transaction.cap_timestamp(body.recorded_at),
         created_at=transaction.now,
         updated_at=transaction.now,
     )
@@ -113,20 +119,20 @@ def _build_report(transaction: Transaction, body: ReportCreate, author: Profile)
 
 def _record_status(
     transaction: Transaction,
-    report: Report,
+    reports: list[Report],
     status: ReportStatus,
     note: str | None,
     author: Profile | None,
 ) -> None:
-    report.status, report.is_open = status, status.is_open
-    report.staff_note = note
-    report.updated_at = transaction.now
-    transaction.session.add(
-        StatusChange(
-            report_id=report.id,
-            author_id=author.id if author else None,
-            status=status,
-            note=note,
-            created_at=transaction.now,
-        )
+    for report in reports:
+        report.status, report.is_open = status, status.is_open
+        report.staff_note = note
+        report.updated_at = transaction.now
+    # MySQL inserts added objects one at a time when it has to return their keys.
+    statement = insert(StatusChange).values(
+        author_id=author.id if author else None,
+        status=status,
+        note=note,
+        created_at=transaction.now,
     )
+    transaction.session.exec(statement, params=[{"report_id": report.id} for report in reports])

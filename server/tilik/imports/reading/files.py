@@ -13,11 +13,14 @@ from math import isfinite
 from zipfile import ZipFile
 
 from bs4 import UnicodeDammit
-from openpyxl import load_workbook
+from defusedxml.ElementTree import iterparse
 from openpyxl.cell import Cell as WorkbookCell
 from openpyxl.cell import MergedCell
+from openpyxl.reader.excel import ExcelReader
 from openpyxl.utils.escape import unescape
+from openpyxl.worksheet.cell_range import CellRange
 from openpyxl.worksheet.worksheet import Worksheet
+from openpyxl.xml.constants import SHEET_MAIN_NS
 
 from tilik.imports.parsing.cells import Cell
 
@@ -32,6 +35,7 @@ ZIP_SIGNATURE = b"PK\x03\x04"
 COMPOUND_FILE_SIGNATURE = b"\xd0\xcf\x11\xe0"
 # What Excel writes on an Indonesian or English system, when there is no byte-order mark.
 CSV_ENCODINGS = ["utf-8", "windows-1252"]
+MERGE_CELL_TAG = f"{{{SHEET_MAIN_NS}}}mergeCell"
 CSV_DELIMITERS = ";,\t|"
 
 
@@ -57,6 +61,7 @@ class Sheet:
     name: str
     # Yields the non-empty rows lazily, so that only the chosen sheet is read in full.
     read_rows: Callable[[], Iterator[Row]]
+    read_merged_ranges: Callable[[], Iterable[CellRange]] = tuple
 
 
 def read_sheets(content: bytes) -> list[Sheet]:
@@ -111,16 +116,20 @@ def _read_workbook(content: bytes) -> list[Sheet]:
             raise FileError(
                 "unpacked_too_large", f"file unpacks to over {MAX_UNPACKED_BYTES} bytes"
             )
-        workbook = load_workbook(
-            io.BytesIO(content), read_only=True, data_only=True, keep_links=False
-        )
+        reader = ExcelReader(io.BytesIO(content), read_only=True, data_only=True, keep_links=False)
+        reader.read()
+        part_names = {sheet.name: part.target for sheet, part in reader.parser.find_sheets()}
     except FileError:
         raise
     except Exception as error:
         raise FileError("unreadable_sheet", "file is not a valid .xlsx workbook") from error
     return [
-        Sheet(worksheet.title, partial(_read_worksheet_rows, worksheet))
-        for worksheet in workbook.worksheets
+        Sheet(
+            worksheet.title,
+            partial(_read_worksheet_rows, worksheet),
+            partial(_read_merged_ranges, reader.archive, part_names[worksheet.title]),
+        )
+        for worksheet in reader.wb.worksheets
         if worksheet.sheet_state == "visible"
     ]
 
@@ -135,6 +144,18 @@ def _read_worksheet_rows(worksheet: Worksheet) -> Iterator[Row]:
         )
     except Exception as error:
         raise FileError("unreadable_sheet", f"sheet {worksheet.title!r} is damaged") from error
+
+
+def _read_merged_ranges(archive: ZipFile, part_name: str) -> Iterator[CellRange]:
+    # openpyxl's read-only mode skips the ranges, and its other mode holds every cell in memory.
+    try:
+        with archive.open(part_name) as part:
+            for _, element in iterparse(part):
+                if element.tag == MERGE_CELL_TAG:
+                    yield CellRange(element.attrib["ref"])
+                element.clear()
+    except Exception as error:
+        raise FileError("unreadable_sheet", f"{part_name} has a damaged merged range") from error
 
 
 def _convert_cell(cell: WorkbookCell | MergedCell) -> Cell:

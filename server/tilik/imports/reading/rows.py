@@ -45,8 +45,8 @@ def split_rows(
     footer_start = _find_footer_start(rows, reasons, indexes)
 
     project_rows, skipped_rows = [], []
-    for position, (row, reason) in enumerate(zip(rows, reasons, strict=True)):
-        if position >= footer_start and reason is not SkipReason.TOTAL:
+    for row_index, (row, reason) in enumerate(zip(rows, reasons, strict=True)):
+        if row_index >= footer_start and reason is not SkipReason.TOTAL:
             reason = SkipReason.BELOW_TABLE
         if reason is None:
             project_rows.append(row)
@@ -105,20 +105,20 @@ def _is_repeated_header(
 def _find_footer_start(
     rows: Sequence[Row], reasons: Sequence[SkipReason | None], indexes: Mapping[ImportField, int]
 ) -> int:
-    """Return the position of the first total, or gap before text, after the last project."""
+    """Return the index of the first total, or gap before text, after the last project."""
     footer_start = len(rows)
-    for position in reversed(range(len(rows))):
-        row = rows[position]
+    for row_index in reversed(range(len(rows))):
+        row = rows[row_index]
         cells = _get_filled_cells(row, indexes)
-        if reasons[position] is None and _is_project_like(cells, indexes):
+        if reasons[row_index] is None and _is_project_like(cells, indexes):
             return footer_start
-        follows_gap = position > 0 and row.number > rows[position - 1].number + 1
+        follows_gap = row_index > 0 and row.number > rows[row_index - 1].number + 1
         has_figures = any(
             re.search("[0-9]", format_cell(cells.get(field, ""))) for field in SUMMED_FIELDS
         )
         starts_block = follows_gap and not has_figures and not _is_numbered(row)
-        if position > 0 and (reasons[position] is SkipReason.TOTAL or starts_block):
-            footer_start = position
+        if row_index > 0 and (reasons[row_index] is SkipReason.TOTAL or starts_block):
+            footer_start = row_index
     # With no complete row, nothing shows where the table ends; errors will explain each row.
     return len(rows)
 

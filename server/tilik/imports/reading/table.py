@@ -8,6 +8,7 @@ from tilik.imports.fields import ImportField
 from tilik.imports.reading.columns import Column
 from tilik.imports.reading.files import MAX_ROW_COUNT, FileError, Row, read_sheets
 from tilik.imports.reading.header import HEADER_SEARCH_ROW_COUNT, Header, find_header
+from tilik.imports.reading.merges import fill_merged_cells
 from tilik.imports.reading.rows import SkippedRow, split_rows
 
 # Allows for totals and headings between the project rows.
@@ -56,6 +57,7 @@ def read_table(
     project_rows, skipped_rows = split_rows(rows, columns)
     if len(rows) > row_limit or len(project_rows) > MAX_ROW_COUNT:
         raise FileError("too_many_rows", f"sheet has more than {MAX_ROW_COUNT} rows")
+    fill_merged_cells(project_rows, columns, sheets[sheet_name].read_merged_ranges())
     return Table(
         sheet_names=list(headers),
         sheet_name=sheet_name,
