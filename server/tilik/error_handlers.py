@@ -10,6 +10,7 @@ import structlog
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import Response
+from pymysql.constants import ER
 from sqlalchemy import exc as database_errors
 from starlette.exceptions import HTTPException
 from starlette.requests import ClientDisconnect
@@ -80,6 +81,10 @@ def convert_exception(exception: Exception) -> ApiError:
             return ApiError(status_code, code, exception.detail, dict(exception.headers or {}))
         case ClientDisconnect():
             return ApiError(400, "bad_request", "the client disconnected during the request")
+        case database_errors.IntegrityError(orig=Exception(args=(ER.NO_REFERENCED_ROW_2, *_))):
+            # A 409 would tell the client to give up, but a repeat sees the deletion.
+            message = "a concurrent request deleted a related record; repeat the request"
+            return ApiError(503, "database_unavailable", message, {"Retry-After": "5"})
         case database_errors.IntegrityError():
             return ConflictError("conflict", "a concurrent request changed the same record")
         case database_errors.OperationalError() | database_errors.TimeoutError():

@@ -1,5 +1,7 @@
 import pytest
 
+from tests.imports.requests import confirm_sheet, create_sheet
+from tests.support.queries import count_queries
 from tests.support.requests import run_concurrently
 from tilik.jobs.daily import run_daily_job_if_due
 from tilik.push.delivery import send_due_messages
@@ -96,3 +98,18 @@ def test_unpublished_project_is_invisible_to_followers(citizen, admin, project_i
     assert citizen.get("/follows").json()["items"] == []
     assert citizen.put(f"/follows/{project_id}").status_code == 404
     assert list_pushes() == set()
+
+
+def test_import_that_changes_followed_projects_has_a_constant_query_count(
+    engine, admin, citizen, create_project
+):
+    citizen.register_device()
+
+    def count_import_queries(contract_numbers):
+        for number in contract_numbers:
+            citizen.put(f"/follows/{create_project(contract_number=number)['id']}")
+        cells = {"Tahun Anggaran": "2027", "Realisasi Fisik": "100"}
+        sheet = create_sheet(*({"No. Kontrak": number} | cells for number in contract_numbers))
+        return count_queries(engine, lambda: confirm_sheet(admin, sheet))
+
+    assert count_import_queries(["A/1", "A/2"]) == count_import_queries(["B/1", "B/2", "B/3"])

@@ -4,14 +4,6 @@ import datetime as dt
 from collections.abc import Sequence
 from decimal import Decimal
 
-from tilik.exports.labels import (
-    CATEGORY_LABELS,
-    FIELD_LABELS,
-    PROJECT_STATUS_LABELS,
-    Language,
-    Text,
-    describe_as_of,
-)
 from tilik.exports.workbook import (
     DATE,
     GENERAL,
@@ -21,6 +13,14 @@ from tilik.exports.workbook import (
     CellValue,
     SheetColumn,
     write_workbook,
+)
+from tilik.labels import (
+    CATEGORY_LABELS,
+    FIELD_LABELS,
+    PROJECT_STATUS_LABELS,
+    Language,
+    Text,
+    describe_as_of,
 )
 from tilik.projects.rules import calculate_financial_pct
 from tilik.projects.snapshots import ProjectSnapshot

@@ -6,7 +6,8 @@ from sqlalchemy import Select, select
 from sqlalchemy.orm import aliased
 from sqlmodel import col
 
-from tilik.exports.labels import (
+from tilik.exports.workbook import DATE_TIME, GENERAL, CellValue, SheetColumn, write_workbook
+from tilik.labels import (
     CATEGORY_LABELS,
     FIELD_LABELS,
     REPORT_STATUS_LABELS,
@@ -14,7 +15,6 @@ from tilik.exports.labels import (
     Text,
     describe_as_of,
 )
-from tilik.exports.workbook import DATE_TIME, GENERAL, CellValue, SheetColumn, write_workbook
 from tilik.reports.models import Report
 from tilik.transaction import Transaction
 

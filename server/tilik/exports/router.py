@@ -3,11 +3,11 @@ from fastapi.concurrency import run_in_threadpool
 
 from tilik.accounts.dependencies import DetachedStaffDep, StaffDep
 from tilik.dependencies import ServicesDep, TransactionDep
-from tilik.exports.labels import Language
 from tilik.exports.publisher import get_publisher_name
 from tilik.exports.recap import write_recap
 from tilik.exports.reports import write_reports
 from tilik.exports.responses import WorkbookResponse
+from tilik.labels import Language
 from tilik.projects.catalog import get_catalog
 from tilik.schemas import Year
 

@@ -1,14 +1,15 @@
+from collections.abc import Iterable
 from uuid import UUID
 
 from sqlmodel import col, delete, select
 
 from tilik.accounts.models import Profile
 from tilik.accounts.service import lock_profile
-from tilik.exports.labels import PROJECT_STATUS_LABELS
 from tilik.follows.models import Follow
+from tilik.labels import PROJECT_STATUS_LABELS
 from tilik.projects.access import lock_project
 from tilik.projects.models import Project
-from tilik.push.outbox import PushContent, PushText, enqueue_push
+from tilik.push.outbox import PushContent, PushText, enqueue_pushes
 from tilik.transaction import Transaction
 
 
@@ -35,17 +36,23 @@ def unfollow_project(transaction: Transaction, citizen: Profile, project_id: UUI
     )
 
 
-def notify_followers(transaction: Transaction, project: Project) -> None:
-    """Push the new status of `project` to its followers."""
-    follower_ids = transaction.session.exec(
-        select(Follow.profile_id).where(Follow.project_id == project.id)
-    ).all()
-    if not follower_ids:
+def notify_followers(transaction: Transaction, projects: Iterable[Project]) -> None:
+    """Push the new status of each published one of `projects` to its followers."""
+    contents = {item.id: _create_status_push(item) for item in projects if item.published}
+    if not contents:
         return
+    follows = transaction.session.exec(
+        select(Follow.profile_id, Follow.project_id).where(col(Follow.project_id).in_(contents))
+    ).all()
+    enqueue_pushes(
+        transaction, ((profile_id, contents[project_id]) for profile_id, project_id in follows)
+    )
+
+
+def _create_status_push(project: Project) -> PushContent:
     label = PROJECT_STATUS_LABELS[project.status]
-    content = PushContent(
+    return PushContent(
         url=f"/projects/{project.id}",
         english=PushText(project.name, f"Status changed to {label.en}"),
         indonesian=PushText(project.name, f"Status berubah menjadi {label.id}"),
     )
-    enqueue_push(transaction, follower_ids, content)

@@ -6,8 +6,8 @@ from decimal import Decimal
 from babel.dates import format_date
 from babel.numbers import format_decimal
 
-from tilik.exports.labels import FIELD_LABELS, Language, Text
 from tilik.imports.problems import Problem
+from tilik.labels import FIELD_LABELS, Language, Text
 
 MAX_QUOTED_LENGTH = 60
 

@@ -5,7 +5,6 @@ import hashlib
 from openpyxl.utils import get_column_letter
 from pydantic_core import to_json
 
-from tilik.exports.labels import Language
 from tilik.imports.fields import ImportField
 from tilik.imports.messages import describe_problem
 from tilik.imports.parsed_rows import ParsedRow
@@ -23,6 +22,7 @@ from tilik.imports.schemas import (
     ImportValues,
     RowProblem,
 )
+from tilik.labels import Language
 
 SAMPLE_ROW_COUNT = 50
 MAX_SAMPLE_LENGTH = 80

@@ -2,7 +2,6 @@ from fastapi import APIRouter, Request, Response
 
 from tilik.accounts.dependencies import AdminDep
 from tilik.dependencies import TransactionDep, run_in_transaction
-from tilik.exports.labels import Language
 from tilik.exports.responses import WorkbookResponse
 from tilik.imports import bulk_edits, service
 from tilik.imports.plan import plan_import
@@ -10,6 +9,7 @@ from tilik.imports.preview import build_preview
 from tilik.imports.schemas import BulkAssign, BulkPublish, BulkResult, ImportPreview, ImportResult
 from tilik.imports.upload import UPLOAD_OPENAPI, UploadDep
 from tilik.imports.workbooks import write_refused_rows, write_template
+from tilik.labels import Language
 
 router = APIRouter(prefix="/imports", tags=["imports"])
 

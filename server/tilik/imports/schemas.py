@@ -5,11 +5,11 @@ from uuid import UUID
 
 from pydantic import Field
 
-from tilik.exports.labels import Language
 from tilik.imports.fields import ImportField
 from tilik.imports.parsing.dates import DateOrder
 from tilik.imports.reading.files import MAX_ROW_COUNT
 from tilik.imports.reading.rows import SkipReason
+from tilik.labels import Language
 from tilik.projects.models import ProjectCategory
 from tilik.projects.schemas import Note, SupervisorIds
 from tilik.schemas import CalendarDate, DecimalNumber, RequestModel, ResponseModel

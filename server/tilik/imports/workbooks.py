@@ -2,7 +2,6 @@
 
 from decimal import Decimal
 
-from tilik.exports.labels import CATEGORY_LABELS, FIELD_LABELS, Language, Text
 from tilik.exports.workbook import (
     DATE,
     GENERAL,
@@ -16,6 +15,7 @@ from tilik.imports.parsing.cells import Cell, format_cell
 from tilik.imports.plan import ImportPlan
 from tilik.imports.preview import present_problems
 from tilik.imports.schemas import RowAction
+from tilik.labels import CATEGORY_LABELS, FIELD_LABELS, Language, Text
 from tilik.projects.models import ProjectCategory
 
 TEMPLATE_SHEET_NAME = Text("Projects", "Paket")

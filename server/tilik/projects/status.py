@@ -37,9 +37,7 @@ def refresh_statuses(
         transaction.mark_project_changed(project.id)
     if late_projects:
         create_late_alerts(transaction, late_projects, send_late_pushes)
-    for project in changed_projects:
-        if project.published:
-            notify_followers(transaction, project)
+    notify_followers(transaction, changed_projects)
     return [project for project, _ in late_projects]
 
 

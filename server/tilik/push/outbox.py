@@ -5,9 +5,9 @@ from collections.abc import Collection, Iterable
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlmodel import col, delete, select
+from sqlmodel import col, delete, false, select
 
-from tilik.accounts.models import SessionToken
+from tilik.accounts.models import Profile, SessionToken
 from tilik.push.models import Device, Language, OutboxMessage
 from tilik.push.schemas import DeviceRegistration
 from tilik.transaction import Transaction
@@ -73,9 +73,12 @@ def enqueue_pushes(transaction: Transaction, pushes: Iterable[tuple[UUID, PushCo
     devices = transaction.session.exec(
         select(SessionToken.profile_id, Device.id, Device.language)
         .join(Device)
+        .join(Profile)
         .where(
             col(SessionToken.profile_id).in_(contents_by_recipient),
             SessionToken.expires_at > transaction.now,
+            # A temporary password gives public access only.
+            col(Profile.must_change_password) == false(),
         )
     ).all()
     for recipient_id, device_id, language in devices:

@@ -5,7 +5,7 @@ from collections.abc import Iterable
 from tilik.accounts.service import list_admin_ids
 from tilik.alerts.models import AlertKind
 from tilik.alerts.service import create_alerts
-from tilik.exports.labels import REPORT_STATUS_LABELS
+from tilik.labels import REPORT_STATUS_LABELS
 from tilik.push.outbox import PushContent, PushText, enqueue_push, enqueue_pushes
 from tilik.reports.models import Report
 from tilik.transaction import Transaction

@@ -1,4 +1,4 @@
-"""The words that workbooks use, in both languages."""
+"""The words that workbooks and pushes use, in both languages."""
 
 import datetime as dt
 from typing import Literal, NamedTuple
