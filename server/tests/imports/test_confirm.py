@@ -83,11 +83,11 @@ def test_concurrent_confirmations_create_each_project_once(admin):
 
 
 def test_failure_after_the_rows_are_flushed_writes_no_row(admin, monkeypatch):
-    def fail(transaction, *_arguments):
+    def flush_and_raise(transaction, *_arguments):
         transaction.session.flush()
         raise OSError
 
-    monkeypatch.setattr("tilik.imports.service.enqueue_push", fail)
+    monkeypatch.setattr("tilik.imports.service.enqueue_push", flush_and_raise)
 
     assert post_sheet(admin, "confirm", DEPARTMENT_SHEET).status_code == 500
     assert admin.get("/projects").json()["items"] == []

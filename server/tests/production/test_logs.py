@@ -12,14 +12,14 @@ from tilik.production.logs import configure_logging
 def read_log(capsys, monkeypatch):
     """Return a function that calls `write_log` under the production logging, and its output."""
 
-    def read(write_log):
+    def capture_log(write_log):
         monkeypatch.setattr(logging.root, "handlers", [])
         monkeypatch.setattr(logging.root, "level", logging.root.level)
         configure_logging()
         write_log()
         return capsys.readouterr().out
 
-    yield read
+    yield capture_log
     structlog.reset_defaults()
 
 

@@ -11,20 +11,20 @@ CONTENT = PushContent("/alerts", PushText("Title", "Body"), PushText("Judul", "I
 
 
 @pytest.fixture
-def enqueue(services):
-    def enqueue(*users, count=1):
+def enqueue_messages(services):
+    def enqueue_messages(*users, count=1):
         with open_transaction(services) as transaction:
             for _ in range(count):
                 enqueue_push(transaction, [user.profile.id for user in users], CONTENT)
 
-    return enqueue
+    return enqueue_messages
 
 
 @pytest.fixture
-def sent_token(services, admin, enqueue, clock):
+def sent_token(services, admin, enqueue_messages, clock):
     """The token of a device whose one message was accepted 15 minutes ago."""
     token = admin.register_device()
-    enqueue(admin)
+    enqueue_messages(admin)
     send_due_messages(services)
     clock.advance(minutes=15)
     return token
@@ -51,18 +51,18 @@ def test_late_push_opens_the_project(services, expo, create_project, admin):
     assert expo.accepted_messages[0]["data"] == {"url": f"/projects/{project['id']}"}
 
 
-def test_messages_go_in_batches_of_100(services, expo, admin, enqueue):
+def test_messages_go_in_batches_of_100(services, expo, admin, enqueue_messages):
     admin.register_device()
-    enqueue(admin, count=130)
+    enqueue_messages(admin, count=130)
 
     send_due_messages(services)
 
     assert expo.batch_sizes == [100, 30]
 
 
-def test_concurrent_senders_send_each_message_once(services, expo, admin, enqueue):
+def test_concurrent_senders_send_each_message_once(services, expo, admin, enqueue_messages):
     admin.register_device()
-    enqueue(admin, count=30)
+    enqueue_messages(admin, count=30)
 
     run_concurrently(lambda _: send_due_messages(services), 4)
 
@@ -70,9 +70,9 @@ def test_concurrent_senders_send_each_message_once(services, expo, admin, enqueu
 
 
 @pytest.mark.parametrize("status", [429, 500, 503, "disconnect"])
-def test_outage_delays_a_push(services, expo, admin, enqueue, clock, status):
+def test_outage_delays_a_push(services, expo, admin, enqueue_messages, clock, status):
     admin.register_device()
-    enqueue(admin)
+    enqueue_messages(admin)
     expo.outage_status = status
     for _ in range(12):
         send_due_messages(services)
@@ -84,9 +84,9 @@ def test_outage_delays_a_push(services, expo, admin, enqueue, clock, status):
     assert len(expo.accepted_messages) == 1
 
 
-def test_failed_push_waits_before_its_retry(services, expo, admin, enqueue):
+def test_failed_push_waits_before_its_retry(services, expo, admin, enqueue_messages):
     expo.ticket_errors[admin.register_device()] = "MessageRateExceeded"
-    enqueue(admin)
+    enqueue_messages(admin)
 
     send_due_messages(services)
     send_due_messages(services)
@@ -94,28 +94,30 @@ def test_failed_push_waits_before_its_retry(services, expo, admin, enqueue):
     assert expo.batch_sizes == [1]
 
 
-def test_refused_token_does_not_lose_its_batch(services, expo, admin, supervisor, enqueue):
+def test_refused_token_does_not_lose_its_batch(services, expo, admin, supervisor, enqueue_messages):
     expo.foreign_tokens.add(supervisor.register_device())
     token = admin.register_device()
-    enqueue(admin, supervisor)
+    enqueue_messages(admin, supervisor)
 
     send_due_messages(services)
 
     assert [message["to"] for message in expo.accepted_messages] == [token]
 
 
-def test_400_is_not_retried(services, expo, admin, enqueue, session):
+def test_400_is_not_retried(services, expo, admin, enqueue_messages, session):
     expo.foreign_tokens.add(admin.register_device())
-    enqueue(admin)
+    enqueue_messages(admin)
 
     send_due_messages(services)
 
     assert session.exec(select(OutboxMessage)).all() == []
 
 
-def test_unregistered_device_in_a_ticket_is_removed(services, expo, admin, enqueue, session):
+def test_unregistered_device_in_a_ticket_is_removed(
+    services, expo, admin, enqueue_messages, session
+):
     expo.ticket_errors[admin.register_device()] = "DeviceNotRegistered"
-    enqueue(admin)
+    enqueue_messages(admin)
 
     send_due_messages(services)
 
@@ -158,9 +160,9 @@ def test_missing_receipt_is_awaited_for_24_hours(
     assert len(session.exec(select(OutboxMessage)).all()) == expected_count
 
 
-def test_sign_out_stops_pending_pushes(services, expo, admin, enqueue):
+def test_sign_out_stops_pending_pushes(services, expo, admin, enqueue_messages):
     admin.register_device()
-    enqueue(admin)
+    enqueue_messages(admin)
 
     admin.post("/auth/logout")
     send_due_messages(services)
@@ -169,13 +171,13 @@ def test_sign_out_stops_pending_pushes(services, expo, admin, enqueue):
 
 
 def test_next_user_of_a_phone_gets_none_of_the_previous_users_pushes(
-    services, expo, admin, citizen, enqueue
+    services, expo, admin, citizen, enqueue_messages
 ):
     token = admin.register_device()
-    enqueue(admin)
+    enqueue_messages(admin)
 
     citizen.post("/devices", json={"token": token})
-    enqueue(admin)
+    enqueue_messages(admin)
     send_due_messages(services)
 
     assert expo.accepted_messages == []

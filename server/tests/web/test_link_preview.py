@@ -29,10 +29,10 @@ def test_an_unpublished_project_has_the_default_page(viewer, create_project):
 
 
 def test_the_page_loads_while_the_database_is_down(viewer, create_project, monkeypatch):
-    async def fail(_catalog):
+    async def raise_database_error(_catalog):
         raise OperationalError("SELECT 1", None, ConnectionRefusedError())
 
     project = create_project()
-    monkeypatch.setattr(Catalog, "get_state", fail)
+    monkeypatch.setattr(Catalog, "get_state", raise_database_error)
 
     assert "<title>Tilik</title>" in get_page(viewer, project)

@@ -7,7 +7,7 @@ class WorkbookResponse(Response):
     media_type = "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet"
 
     @classmethod
-    def attach(cls, content: bytes, file_name: str) -> Self:
+    def create_attachment(cls, content: bytes, file_name: str) -> Self:
         headers = {
             "Content-Disposition": f'attachment; filename="{file_name}"',
             "Cache-Control": "private, no-store",

@@ -28,7 +28,7 @@ async def export_recap(
     content = await run_in_threadpool(
         write_recap, projects, year, state.today, get_publisher_name(services), language
     )
-    return WorkbookResponse.attach(content, f"recap-{state.today}.xlsx")
+    return WorkbookResponse.create_attachment(content, f"recap-{state.today}.xlsx")
 
 
 @router.get("/reports.xlsx", response_class=WorkbookResponse)
@@ -37,4 +37,4 @@ def export_reports(
 ) -> WorkbookResponse:
     """Export every citizen report, newest first, without its author."""
     content = write_reports(transaction, get_publisher_name(transaction.services), language)
-    return WorkbookResponse.attach(content, f"reports-{transaction.today}.xlsx")
+    return WorkbookResponse.create_attachment(content, f"reports-{transaction.today}.xlsx")

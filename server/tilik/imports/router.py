@@ -16,7 +16,7 @@ router = APIRouter(prefix="/imports", tags=["imports"])
 
 @router.get("/template.xlsx", response_class=WorkbookResponse)
 def get_import_template(_admin: AdminDep, language: Language = "id") -> WorkbookResponse:
-    return WorkbookResponse.attach(write_template(language), "template.xlsx")
+    return WorkbookResponse.create_attachment(write_template(language), "template.xlsx")
 
 
 @router.post("/preview", response_model=ImportPreview, openapi_extra=UPLOAD_OPENAPI)
@@ -52,7 +52,7 @@ async def export_refused_rows(request: Request, upload: UploadDep) -> WorkbookRe
             plan_import(transaction, upload.table, upload.options)
         ),
     )
-    return WorkbookResponse.attach(content, "refused-rows.xlsx")
+    return WorkbookResponse.create_attachment(content, "refused-rows.xlsx")
 
 
 @router.post("/publish")
