@@ -1,5 +1,5 @@
 import { onlineManager } from '@tanstack/react-query';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import axios from 'axios';
 
 import {
@@ -9,6 +9,7 @@ import {
 } from '@/features/media/testing/players';
 import { buildProjectDetail, PROJECT_ID } from '@/features/projects/testing/builders';
 import { openPlayers } from '@/testing/mocks/video';
+import { pressButton } from '@/testing/interactions';
 import { getCurrentRoute, renderScreen } from '@/testing/render';
 import { signInAs } from '@/testing/session';
 
@@ -19,10 +20,6 @@ const fetchPlaylist = jest.spyOn(axios, 'get');
 
 function renderTab(cameras = [buildCamera('Barat')]) {
   renderScreen(<CamerasTab project={buildProjectDetail({ cameras })} />);
-}
-
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 beforeEach(() => void fetchPlaylist.mockResolvedValue({ data: '#EXTM3U\n' }));

@@ -5,6 +5,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 
 import { getServerUrl } from '@/api/urls';
 import { buildProjectDetail, PROJECT_ID } from '@/features/projects/testing/builders';
+import { pressButton } from '@/testing/interactions';
 import { getCurrentRoute, renderScreen } from '@/testing/render';
 import { stubApi, stubApiFailure } from '@/testing/stubApi';
 
@@ -27,10 +28,6 @@ function stubMedia(media: typeof MEDIA) {
 function renderViewer(mediaId: string, { media = MEDIA, source = '' } = {}) {
   stubMedia(media);
   renderScreen(<MediaViewerScreen />, { params: { projectId: PROJECT_ID, mediaId, source } });
-}
-
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function confirmDeletion() {

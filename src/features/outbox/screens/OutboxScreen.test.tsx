@@ -12,6 +12,7 @@ import {
 } from '@/offline/testing/fixtures';
 import { resetOutbox } from '@/offline/testing/resetOutbox';
 import { endSession } from '@/session/sessionStore';
+import { pressButton } from '@/testing/interactions';
 import { getCurrentRoute, renderScreen } from '@/testing/render';
 import { signInAs } from '@/testing/session';
 import { stubApi, stubApiFailure } from '@/testing/stubApi';
@@ -25,10 +26,6 @@ async function enqueueUpdateThatFails(failure, attachments = []) {
   const itemId = await enqueueUpdate(BRIDGE, buildUpdateValues(45), attachments);
   await outbox.flushQueue();
   return itemId;
-}
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 beforeEach(async () => {

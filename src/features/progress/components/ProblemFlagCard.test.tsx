@@ -2,6 +2,7 @@ import { onlineManager } from '@tanstack/react-query';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildProjectDetail } from '@/features/projects/testing/builders';
+import { pressButton } from '@/testing/interactions';
 import { renderScreen } from '@/testing/render';
 import { signInAs } from '@/testing/session';
 import { stubApi, stubApiFailure } from '@/testing/stubApi';
@@ -12,10 +13,6 @@ function renderAsAssignedSupervisor(overrides = {}) {
   const project = buildProjectDetail({ supervisor_ids: [signInAs('supervisor').id], ...overrides });
   renderScreen(<ProblemFlagCard project={project} />);
   return project;
-}
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 test('a viewer sees a flagged problem and cannot change it', () => {

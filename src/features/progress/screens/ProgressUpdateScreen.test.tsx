@@ -9,6 +9,7 @@ import { outbox } from '@/offline/outbox/appOutbox';
 import { buildUpdateValues, importAttachment } from '@/offline/testing/fixtures';
 import { resetOutbox } from '@/offline/testing/resetOutbox';
 import { pickDate } from '@/testing/fields';
+import { pressButton } from '@/testing/interactions';
 import { getCurrentRoute, renderScreen } from '@/testing/render';
 import { signInAs } from '@/testing/session';
 import { stubApi, stubApiFailure } from '@/testing/stubApi';
@@ -23,10 +24,6 @@ function renderUpdateScreen(itemId?: string) {
 
 async function fillField(label, text) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
-}
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function saveUpdate() {
