@@ -25,8 +25,8 @@ export function MapOverlay(props: MapOverlayProps) {
   const state = renderState(props);
   if (!state) return null;
   return (
-    <View className="pointer-events-box-none absolute inset-0 items-center justify-center px-6 py-16">
-      <ScrollView className="w-full max-w-[360px] grow-0 rounded-sheet border border-border bg-card">
+    <View className="pointer-events-box-none absolute inset-0 items-center justify-center px-6 py-16 web:pointer-events-none">
+      <ScrollView className="w-full max-w-[360px] grow-0 rounded-sheet border border-border bg-card web:pointer-events-auto">
         {state}
       </ScrollView>
     </View>

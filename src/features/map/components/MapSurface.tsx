@@ -12,7 +12,8 @@ import { CLUSTER_RADIUS, openCluster } from '../utils/clusters';
 import { getCenter } from '../utils/geometry';
 import { ClusterMarker } from './native/ClusterMarker';
 import { googleMapStyles } from './native/googleMapStyle';
-import { PinMarker, type PinMarkerProps, PinSelectionContext } from './native/PinMarker';
+import { PinMarker, PinSelectionContext } from './native/PinMarker';
+import { useClusterIndex } from './native/useClusterIndex';
 
 function toLatLng({ lat, lng }: Coordinates): LatLng {
   return { latitude: lat, longitude: lng };
@@ -45,7 +46,7 @@ export function MapSurface({
 }: MapSurfaceProps) {
   const { scheme } = useTheme();
   const mapRef = useRef<MapView>(null);
-  const clusterIndexRef = useRef<Supercluster<PinMarkerProps>>(null);
+  const { indexRef, rebuildCount, markIndexCommitted, rebuildIfStale } = useClusterIndex();
   const [isReady, setIsReady] = useState(false);
 
   const showBounds = (bounds: Bounds) => mapRef.current?.animateToRegion(toRegion(bounds));
@@ -57,13 +58,14 @@ export function MapSurface({
   // These are only elements. The library mounts those near the viewport and outside a cluster.
   const markers = useMemo(
     () => pins?.map((pin) => <PinMarker key={pin.id} pin={pin} coordinate={toLatLng(pin)} />),
-    [pins],
+    // eslint-disable-next-line react-hooks/exhaustive-deps -- a new array makes the library rebuild
+    [pins, rebuildCount],
   );
 
   const selection = useMemo(() => ({ selectedPinId, onSelectPins }), [selectedPinId, onSelectPins]);
 
   function renderCluster({ geometry, properties }: Supercluster.ClusterFeature<object>) {
-    const leaves = clusterIndexRef.current?.getLeaves(properties.cluster_id, Infinity) ?? [];
+    const leaves = indexRef.current?.getLeaves(properties.cluster_id, Infinity) ?? [];
     const clusterPins = leaves.map((leaf) => leaf.properties.pin);
     const [longitude = 0, latitude = 0] = geometry.coordinates;
     return (
@@ -79,9 +81,10 @@ export function MapSurface({
   return (
     <PinSelectionContext value={selection}>
       <ClusteredMapView
-        // The library types this callback's MapView argument as a ref.
+        // The library calls this on each of its commits, and types the MapView argument as a ref.
         mapRef={(map) => {
           mapRef.current = map as unknown as MapView | null;
+          markIndexCommitted();
         }}
         accessibilityLabel={label}
         style={StyleSheet.absoluteFill}
@@ -102,13 +105,14 @@ export function MapSurface({
         radius={CLUSTER_RADIUS}
         spiralEnabled={false}
         animationEnabled={false}
-        superClusterRef={clusterIndexRef}
+        superClusterRef={indexRef}
         renderCluster={renderCluster}
         onMapReady={() => setIsReady(true)}
         onPress={({ nativeEvent: { action, coordinate } }) => {
           if (action !== 'marker-press') onPress?.(toCoordinates(coordinate));
         }}
         onRegionChangeComplete={(region, details) => {
+          rebuildIfStale();
           if (details.isGesture) onPan?.(toCoordinates(region));
         }}
       >

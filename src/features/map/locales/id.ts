@@ -6,7 +6,7 @@ export const id: Translation<typeof en> = {
   mapLabel: 'Peta proyek. Daftar proyek yang sama ada di tab Proyek.',
   miniMapLabel: 'Peta lokasi',
   attribution: 'Batas wilayah perkiraan · © Kontributor OpenStreetMap',
-  unavailable: 'Peta tidak dapat dimuat. Peta akan tampil saat Anda kembali daring.',
+  unavailable: 'Peta tidak dapat dimuat. Peta akan tampil setelah koneksi kembali.',
   unsupported: 'Peramban ini tidak dapat menampilkan peta.',
   zoomIn: 'Perbesar',
   zoomOut: 'Perkecil',

@@ -1,7 +1,7 @@
 import { PHONE_WINDOW } from '../testing/phoneWindow';
 
 import { onlineManager } from '@tanstack/react-query';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import * as Location from 'expo-location';
 import { Dimensions } from 'react-native';
@@ -89,6 +89,19 @@ describe('pins', () => {
     fireEvent.press(await screen.findByLabelText('Jembatan Garang, Late'));
 
     expect(screen.UNSAFE_getByType(Image).props.source.uri).toMatch(/\/files\/cover\.jpg$/);
+  });
+
+  test('a selected pin is centred only after the card has padded the map', async () => {
+    renderScreen(<MapScreen />);
+    fireEvent.press(await screen.findByLabelText('Jembatan Garang, Late'));
+
+    fireEvent(screen.getByLabelText('Selected on the map'), 'contentSizeChange', 390, 150);
+    expect(mapMethods.animateCamera).not.toHaveBeenCalled();
+    act(() => jest.advanceTimersByTime(200));
+
+    expect(mapMethods.animateCamera.mock.calls).toEqual([
+      [{ center: { latitude: -7.0, longitude: 110.3 } }],
+    ]);
   });
 
   test('a press on the map closes the card', async () => {

@@ -18,6 +18,7 @@ import { MapOverlay } from '../components/MapOverlay';
 import { MapSidebar } from '../components/MapSidebar';
 import { PinSheet } from '../components/PinSheet';
 import { SelectedProjects } from '../components/SelectedProjects';
+import { usePanToPin } from '../hooks/usePanToPin';
 import { useProjectPins } from '../hooks/useProjectPins';
 import { useUserLocation } from '../hooks/useUserLocation';
 import type { MapHandle } from '../types';
@@ -45,17 +46,10 @@ export function MapScreen() {
   }, [projects, selectedIds]);
   const selectedProjectId = selectedProjects[0]?.id;
   const bottomInset = selectedProjectId ? sheetHeight : 0;
+  // On a phone the card would cover a pin in the lower half.
+  usePanToPin(mapRef, isDesktop ? undefined : selectedProjects[0], bottomInset);
 
   const clearSelection = useCallback(() => setSelectedIds([]), []);
-  const selectPins = useCallback(
-    (ids: string[]) => {
-      setSelectedIds(ids);
-      // On a phone the card would cover a pin in the lower half.
-      const pin = pins.find(({ id }) => id === ids[0]);
-      if (pin && !isDesktop) mapRef.current?.panTo(pin);
-    },
-    [pins, isDesktop],
-  );
   const showProject = useCallback((project: ProjectSummary) => {
     setSelectedIds([project.id]);
     mapRef.current?.showBounds(getBoundsAround(project, STREET_SPAN_DEGREES));
@@ -96,7 +90,7 @@ export function MapScreen() {
             selectedPinId={selectedProjectId}
             userLocation={location.coordinates}
             bottomInset={bottomInset}
-            onSelectPins={selectPins}
+            onSelectPins={setSelectedIds}
             onPress={clearSelection}
           />
           <View className="absolute inset-x-0 top-2">
