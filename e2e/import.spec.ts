@@ -57,7 +57,7 @@ test('an admin corrects, imports, publishes and assigns a department sheet', asy
   await page.getByRole('button', { name: 'Publish', exact: true }).click();
   await expect(page.getByText('2 projects published')).toBeVisible();
   await page.getByRole('button', { name: /Assign supervisors/ }).click();
-  await page.getByRole('switch', { name: supervisorName }).click();
+  await page.getByRole('checkbox', { name: supervisorName }).click();
   await page.getByRole('button', { name: 'Assign to 2 projects' }).click();
   await expect(page.getByText(`Assigned: ${supervisorName}`)).toBeVisible();
   expect((await downloadFile(page, /Download refused rows/)).name).toBe('refused-rows.xlsx');

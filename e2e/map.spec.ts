@@ -77,6 +77,17 @@ test('a chip filters the pins, and a pin leads through its card to the project',
   await expect(page).toHaveURL(new RegExp(`/app/projects/${bridge.id}`));
 });
 
+test('the chips stay usable around the no-matches overlay @phone', async ({ page, api }) => {
+  await api.createProject(ROAD);
+  await page.goto('/app/');
+  await page.getByRole('button', { name: 'Late 0' }).click();
+  await expect(page.getByText('No matching projects')).toBeVisible();
+
+  await page.getByRole('button', { name: 'All 1' }).click();
+
+  await expect(getPin(page, 'Jalan Sigar Bencah, On track')).toBeVisible();
+});
+
 test('a cluster zooms in until its pins separate @phone', async ({ page, api }) => {
   await api.createProject(LATE_BRIDGE);
   await api.createProject({ ...ROAD, lat: -7.0005, lng: 110.34 });

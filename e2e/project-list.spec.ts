@@ -63,13 +63,13 @@ test('a link to Problematic includes a flagged project that is late @phone', asy
   await expect.poll(() => listNames(page)).toEqual(['Jembatan Garang']);
 });
 
-test('a supervisor sees drafts marked, and filters to their own projects @phone', async ({
+test('a supervisor sees unpublished projects marked, and filters to their own projects @phone', async ({
   page,
   signIn,
 }) => {
   await signIn('supervisor');
   await page.goto('/app/projects');
-  await expect(page.getByRole('button', { name: /^Jalan Pemuda/ })).toContainText('Draft');
+  await expect(page.getByRole('button', { name: /^Jalan Pemuda/ })).toContainText('Unpublished');
 
   await page.getByRole('button', { name: 'Assigned to me' }).click();
 

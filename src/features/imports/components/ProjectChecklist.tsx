@@ -1,13 +1,12 @@
 import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 
-import type { Schema } from '@/api/types';
 import { EmptyState } from '@/components/EmptyState';
+import type { ProjectSummary } from '@/features/project-list/services/projectListService';
+import { ChoiceRow } from '@/features/projects/components/ChoiceRow';
 import { formatNumber } from '@/utils/numbers';
 
-import { CheckboxRow } from './CheckboxRow';
-
-type ProjectSummary = Schema<'ProjectSummary'>;
+const ROW_CLASS_NAME = 'mx-4 border-b border-border';
 
 type ProjectChecklistProps = {
   projects: ProjectSummary[];
@@ -23,6 +22,7 @@ export function ProjectChecklist({
   onChange,
 }: ProjectChecklistProps) {
   const { t } = useTranslation(['imports', 'common']);
+  const areAllChecked = projects.every(({ id }) => checkedIds.has(id));
 
   function setChecked(changedProjects: ProjectSummary[], isChecked: boolean) {
     const ids = new Set(checkedIds);
@@ -48,20 +48,24 @@ export function ProjectChecklist({
       maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={
         projects.length > 0 ? (
-          <CheckboxRow
+          <ChoiceRow
+            role="checkbox"
+            className={ROW_CLASS_NAME}
             label={t('bulk.selectAll', { total: formatNumber(projects.length) })}
-            isChecked={projects.every(({ id }) => checkedIds.has(id))}
-            onChange={(isChecked) => setChecked(projects, isChecked)}
+            isChecked={areAllChecked}
+            onPress={() => setChecked(projects, !areAllChecked)}
           />
         ) : null
       }
       ListEmptyComponent={<EmptyState illustration="road" title={emptyTitle} />}
       renderItem={({ item: project }) => (
-        <CheckboxRow
+        <ChoiceRow
+          role="checkbox"
+          className={ROW_CLASS_NAME}
           label={project.name}
           description={describeProject(project)}
           isChecked={checkedIds.has(project.id)}
-          onChange={(isChecked) => setChecked([project], isChecked)}
+          onPress={() => setChecked([project], !checkedIds.has(project.id))}
         />
       )}
     />

@@ -24,7 +24,7 @@ export function PublishDialog({ isVisible, projectIds, onClose, onPublished }: P
     <ConfirmDialog
       isVisible={isVisible}
       title={t('publish.label', { count: projectIds.length })}
-      message={t('publish.message')}
+      message={t('publish.message', { count: projectIds.length })}
       confirmLabel={t('publish.submit')}
       isLoading={isPending}
       error={error}

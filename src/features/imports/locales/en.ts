@@ -121,7 +121,9 @@ export const en = {
     label_one: 'Publish {{count}} project',
     label_other: 'Publish {{count, number}} projects',
     description: 'Only staff can see them now',
-    message: 'Everyone will see them. Later changes to dates and amounts need a public reason.',
+    message_one: 'Everyone will see it. Later changes to dates and amounts need a public reason.',
+    message_other:
+      'Everyone will see them. Later changes to dates and amounts need a public reason.',
     submit: 'Publish',
     done_one: '{{count}} project published',
     done_other: '{{count, number}} projects published',
@@ -130,7 +132,6 @@ export const en = {
     label: 'Assign supervisors',
     description: 'So that they can record progress',
     done: 'Assigned: {{names}}',
-    empty: 'There is no active supervisor. Add one under Account, Staff accounts.',
     submit_one: 'Assign to {{count}} project',
     submit_other: 'Assign to {{count, number}} projects',
   },

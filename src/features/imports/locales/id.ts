@@ -125,7 +125,9 @@ export const id: Translation<typeof en> = {
     label_one: 'Terbitkan {{count}} proyek',
     label_other: 'Terbitkan {{count, number}} proyek',
     description: 'Saat ini hanya terlihat oleh pegawai',
-    message:
+    message_one:
+      'Semua orang dapat melihatnya. Perubahan tanggal dan nilai setelah ini memerlukan alasan yang terbuka.',
+    message_other:
       'Semua orang dapat melihatnya. Perubahan tanggal dan nilai setelah ini memerlukan alasan yang terbuka.',
     submit: 'Terbitkan',
     done_one: '{{count}} proyek diterbitkan',
@@ -135,7 +137,6 @@ export const id: Translation<typeof en> = {
     label: 'Tugaskan pengawas',
     description: 'Agar mereka dapat mencatat progres',
     done: 'Ditugaskan: {{names}}',
-    empty: 'Belum ada pengawas aktif. Tambahkan melalui Akun, Akun pegawai.',
     submit_one: 'Tugaskan ke {{count}} proyek',
     submit_other: 'Tugaskan ke {{count, number}} proyek',
   },

@@ -50,7 +50,7 @@ test('a published project with no supervisor can be assigned', async () => {
   check(/Gedung Arsip/);
 
   press('Assign (1)');
-  fireEvent(await screen.findByLabelText('Budi'), 'valueChange', true);
+  fireEvent.press(await screen.findByRole('checkbox', { name: 'Budi' }));
   press('Assign to 1 project');
 
   expect(await screen.findByText('Assigned: Budi')).toBeOnTheScreen();

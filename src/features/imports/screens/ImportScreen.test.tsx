@@ -249,7 +249,7 @@ test('the new projects are assigned together', async () => {
   await importFile();
   press(/Assign supervisors/);
 
-  fireEvent(await screen.findByLabelText('Budi'), 'valueChange', true);
+  fireEvent.press(await screen.findByRole('checkbox', { name: 'Budi' }));
   press('Assign to 2 projects');
 
   expect(await screen.findByText('Assigned: Budi')).toBeOnTheScreen();

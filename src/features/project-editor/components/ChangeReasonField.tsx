@@ -8,10 +8,18 @@ import type { ProjectFormControl } from '../hooks/useProjectForm';
 import { isReasonRequired, REASON_FIELDS } from '../utils/formValues';
 import { MAX_LENGTHS } from '../utils/limits';
 
-type ChangeReasonFieldProps = { control: ProjectFormControl; project: ProjectDetail };
+type ChangeReasonFieldProps = {
+  control: ProjectFormControl;
+  project: ProjectDetail;
+  /** The section that this instance follows. */
+  section: 'contract' | 'schedule';
+};
 
-/** Appears once the edit will enter the public history. A disbursement's reason is optional. */
-export function ChangeReasonField({ control, project }: ChangeReasonFieldProps) {
+/**
+ * Appears once the edit will enter the public history, under the last section that changed.
+ * A disbursement's reason is optional.
+ */
+export function ChangeReasonField({ control, project, section }: ChangeReasonFieldProps) {
   const { t } = useTranslation('projectEditor');
   const [start_date, end_date, schedule, budget_ceiling, contract_value, disbursed] = useWatch({
     control,
@@ -22,7 +30,12 @@ export function ChangeReasonField({ control, project }: ChangeReasonFieldProps) 
     project,
   );
   const isDisbursement = project.ever_published && (disbursed ?? 0) !== project.disbursed;
+  const isScheduleChanged = isReasonRequired(
+    { ...project, start_date, end_date, schedule },
+    project,
+  );
   if (!isRequired && !isDisbursement) return null;
+  if (section !== (isScheduleChanged ? 'schedule' : 'contract')) return null;
 
   return (
     <TextField

@@ -6,6 +6,7 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
+import { ChoiceRow } from '@/features/projects/components/ChoiceRow';
 import { FactList } from '@/features/projects/components/FactList';
 
 import { useFieldValueText } from '../hooks/useFieldValueText';
@@ -17,7 +18,6 @@ import {
   type SavedField,
   type Side,
 } from '../utils/mergeEdits';
-import { ChoiceRow } from './ChoiceRow';
 
 const SIDES: Side[] = ['theirs', 'mine'];
 

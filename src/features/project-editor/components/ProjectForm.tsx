@@ -40,7 +40,13 @@ export function ProjectForm({ initialProject }: { initialProject?: ProjectDetail
       {!isOnline && <Notice color="warning" icon="cloud-offline" message={t('offline')} />}
       <WorkSection control={control} />
       <ContractSection control={control} />
+      {baseProject && (
+        <ChangeReasonField control={control} project={baseProject} section="contract" />
+      )}
       <ScheduleSection control={control} setValue={form.setValue} />
+      {baseProject && (
+        <ChangeReasonField control={control} project={baseProject} section="schedule" />
+      )}
       <FormSection title={t('sections.progress')}>
         {!baseProject && (
           <PercentField
@@ -68,7 +74,6 @@ export function ProjectForm({ initialProject }: { initialProject?: ProjectDetail
           label={t('publish')}
           hint={t('publishHint')}
         />
-        {baseProject && <ChangeReasonField control={control} project={baseProject} />}
       </FormSection>
       {baseProject && (
         <DeleteProjectButton

@@ -8,12 +8,13 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Field } from '@/components/form/Field';
 import { IconButton } from '@/components/IconButton';
+import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
+import { SupervisorChecklist } from '@/features/projects/components/SupervisorChecklist';
 import type { ProjectDetail } from '@/features/projects/types';
 import { useStaffQuery } from '@/features/staff/hooks/useStaffQuery';
 
 import type { ProjectFormControl } from '../hooks/useProjectForm';
-import { SupervisorSheet } from './SupervisorSheet';
 
 type SupervisorsFieldProps = {
   control: ProjectFormControl;
@@ -22,17 +23,12 @@ type SupervisorsFieldProps = {
 };
 
 export function SupervisorsField({ control, savedSupervisors }: SupervisorsFieldProps) {
-  const { t } = useTranslation(['projectEditor', 'projects']);
+  const { t } = useTranslation(['projectEditor', 'projects', 'common']);
   const { field, fieldState } = useController({ control, name: 'supervisor_ids' });
   const { data: staff = savedSupervisors } = useStaffQuery();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const selectedIds = field.value;
-
-  /** Keeps the IDs sorted, so that one set of supervisors always compares as equal. */
-  function toggleSupervisor(id: string) {
-    const otherIds = selectedIds.filter((selectedId) => selectedId !== id);
-    field.onChange(selectedIds.includes(id) ? otherIds : [...otherIds, id].sort());
-  }
+  const closeSheet = () => setIsSheetVisible(false);
 
   return (
     <Field
@@ -55,7 +51,7 @@ export function SupervisorsField({ control, savedSupervisors }: SupervisorsField
                 icon="close"
                 color="muted"
                 label={t('supervisors.remove', { name })}
-                onPress={() => toggleSupervisor(id)}
+                onPress={() => field.onChange(selectedIds.filter((otherId) => otherId !== id))}
               />
             </View>
           ))}
@@ -70,12 +66,14 @@ export function SupervisorsField({ control, savedSupervisors }: SupervisorsField
           className="mx-3 my-0.5 self-start"
         />
       </Card>
-      <SupervisorSheet
-        isVisible={isSheetVisible}
-        selectedIds={selectedIds}
-        onToggle={toggleSupervisor}
-        onClose={() => setIsSheetVisible(false)}
-      />
+      <Sheet isVisible={isSheetVisible} title={t('supervisors.choose')} onClose={closeSheet}>
+        <SupervisorChecklist
+          selectedIds={selectedIds}
+          onChange={field.onChange}
+          onClose={closeSheet}
+        />
+        <Button label={t('common:actions.done')} onPress={closeSheet} />
+      </Sheet>
     </Field>
   );
 }

@@ -23,6 +23,10 @@ export function WorkSection({ control }: { control: ProjectFormControl }) {
         label={t('projects:fields.name')}
         maxLength={MAX_LENGTHS.name}
         autoCapitalize="words"
+        // A contract's name rarely fits one line of a phone.
+        multiline
+        submitBehavior="blurAndSubmit"
+        style={{ minHeight: 72, textAlignVertical: 'top' }}
       />
       <SelectField
         control={control}

@@ -49,11 +49,8 @@ export const en = {
   },
   supervisors: {
     choose: 'Choose supervisors',
-    search: 'Search by name',
     remove: 'Remove {{name}}',
     hint: 'They can record progress, and are alerted when the project is late.',
-    none: 'There is no active field supervisor yet. Add one in Account.',
-    noMatches: 'No supervisor has that name.',
   },
   conflict: {
     title: 'Someone else changed this project',

@@ -24,7 +24,7 @@ export const id: Translation<typeof en> = {
   actualPct: 'Realisasi Fisik Saat Ini',
   actualPctHint: 'Untuk pekerjaan yang sudah berjalan. Nilai ini menjadi laporan progres pertama.',
   publish: 'Terbitkan',
-  publishHint: 'Proyek yang terbit dapat dilihat semua orang. Sebelum itu, hanya oleh petugas.',
+  publishHint: 'Proyek yang terbit dapat dilihat semua orang. Sebelum itu, hanya oleh pegawai.',
   reason: 'Alasan Perubahan',
   reasonHint: 'Alasan ini tampil untuk umum di riwayat perubahan, bersama nilai lama dan baru.',
   schedule: {
@@ -54,11 +54,8 @@ export const id: Translation<typeof en> = {
   },
   supervisors: {
     choose: 'Pilih pengawas',
-    search: 'Cari nama',
     remove: 'Hapus {{name}}',
     hint: 'Pengawas dapat mencatat progres dan menerima notifikasi saat proyek terlambat.',
-    none: 'Belum ada pengawas lapangan yang aktif. Tambahkan melalui menu Akun.',
-    noMatches: 'Tidak ada pengawas dengan nama tersebut.',
   },
   conflict: {
     title: 'Proyek ini telah diubah orang lain',

@@ -147,6 +147,17 @@ describe('a new project', () => {
 });
 
 describe('a saved project', () => {
+  test('keeps a name with a line break on one line', async () => {
+    const requests = stubApi('patch', PROJECT_PATH, echoProject);
+    await renderSavedProject();
+
+    enterText('Name', 'Jembatan Garang \nTahap II');
+    pressButton('Save project');
+
+    await screen.findByText('Project saved');
+    expect(requests[0]?.body).toEqual({ name: 'Jembatan Garang Tahap II', version: 1 });
+  });
+
   test('sends only the changed fields, with the version', async () => {
     const requests = stubApi('patch', PROJECT_PATH, buildProjectDetail());
     await renderSavedProject({ version: 7 });

@@ -77,7 +77,7 @@ function FilterForm({
           onChange={(value) => onChange({ year: value === ANY ? undefined : Number(value) })}
         />
       </Field>
-      <View className="flex-row gap-3 pt-1">
+      <View className="flex-row flex-wrap gap-3 pt-1">
         <Button
           variant="secondary"
           label={t('filters.reset')}
@@ -86,7 +86,7 @@ function FilterForm({
         <Button
           label={t('filters.show', { count: matchCount })}
           onPress={onClose}
-          className="flex-1"
+          className="max-w-full grow"
         />
       </View>
     </>

@@ -19,7 +19,7 @@ export function useProjectLabel(project: ProjectSummary): string {
     project.name,
     t(`status.${project.status}`),
     isLateAndFlagged(project) && t('status.problematic'),
-    !project.published && t('projectList:draft'),
+    !project.published && t('projectList:unpublished'),
     t('progress.comparison', {
       actual: formatPercent(project.actual_pct),
       planned: formatPercent(project.planned_pct),
@@ -46,7 +46,7 @@ export function ProjectHeading({ project }: { project: ProjectSummary }) {
       {(isFlagged || !project.published) && (
         <View className="flex-row flex-wrap gap-1.5">
           {isFlagged && <StatusPill status="problematic" />}
-          {!project.published && <Pill icon="eye-off" label={t('projectList:draft')} />}
+          {!project.published && <Pill icon="eye-off" label={t('projectList:unpublished')} />}
         </View>
       )}
     </View>

@@ -8,7 +8,7 @@ import { Text } from '@/components/Text';
 import type { ProjectScope } from '../hooks/useProjectScope';
 import type { ProjectFilters } from '../utils/parseFilters';
 
-const scopeIcons = { assigned: 'person', following: 'bookmark', drafts: 'eye-off' } as const;
+const scopeIcons = { assigned: 'person', following: 'bookmark', unpublished: 'eye-off' } as const;
 
 interface ResultsHeaderProps {
   projectCount: number;

@@ -6,7 +6,7 @@ import { useSession } from '@/session/useSession';
 import type { ProjectSummary } from '../services/projectListService';
 
 export interface ProjectScope {
-  name: 'following' | 'assigned' | 'drafts';
+  name: 'following' | 'assigned' | 'unpublished';
   includes: (project: ProjectSummary) => boolean;
 }
 
@@ -24,7 +24,7 @@ export function useProjectScope(): ProjectScope | undefined {
           includes: (project) => project.supervisor_ids.includes(profile.id),
         };
       case 'admin':
-        return { name: 'drafts', includes: (project) => !project.published };
+        return { name: 'unpublished', includes: (project) => !project.published };
     }
   }, [profile, followedIds]);
 }

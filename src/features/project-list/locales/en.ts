@@ -4,7 +4,7 @@ export const en = {
   import: 'Import',
   addProject: 'Add project',
   all: 'All',
-  draft: 'Draft',
+  unpublished: 'Unpublished',
   projectCount_one: '{{count}} project',
   projectCount_other: '{{count, number}} projects',
   actualAndPlanned: 'actual · {{planned}} planned',
@@ -13,7 +13,7 @@ export const en = {
   daysLeft_one: '{{date}} · {{count}} day left',
   daysLeft_other: '{{date}} · {{count}} days left',
   sort: { deviation: 'Sorted by deviation', end_date: 'Sorted by end date' },
-  scope: { assigned: 'Assigned to me', following: 'Following', drafts: 'Drafts' },
+  scope: { assigned: 'Assigned to me', following: 'Following', unpublished: 'Unpublished only' },
   filters: {
     title: 'Filters',
     category: 'Category',

@@ -8,7 +8,7 @@ export const id: Translation<typeof en> = {
   import: 'Impor',
   addProject: 'Tambah proyek',
   all: 'Semua',
-  draft: 'Draf',
+  unpublished: 'Belum Terbit',
   projectCount_one: '{{count}} proyek',
   projectCount_other: '{{count, number}} proyek',
   actualAndPlanned: 'realisasi · {{planned}} rencana',
@@ -17,7 +17,7 @@ export const id: Translation<typeof en> = {
   daysLeft_one: '{{date}} · sisa {{count}} hari',
   daysLeft_other: '{{date}} · sisa {{count}} hari',
   sort: { deviation: 'Urut deviasi', end_date: 'Urut tanggal selesai' },
-  scope: { assigned: 'Tugas saya', following: 'Diikuti', drafts: 'Draf' },
+  scope: { assigned: 'Tugas saya', following: 'Diikuti', unpublished: 'Belum Terbit' },
   filters: {
     title: 'Filter',
     category: 'Kategori',
@@ -30,8 +30,8 @@ export const id: Translation<typeof en> = {
     show_other: 'Tampilkan {{count, number}} proyek',
   },
   empty: {
-    title: 'Belum ada proyek yang dipublikasikan',
-    message: 'Proyek akan tampil di sini setelah dipublikasikan oleh dinas.',
+    title: 'Belum ada proyek yang diterbitkan',
+    message: 'Proyek akan tampil di sini setelah diterbitkan oleh dinas.',
     adminMessage: 'Tambahkan proyek, atau impor lembar kerja dari tab Proyek.',
     addFirst: 'Tambah proyek pertama',
     refresh: 'Periksa lagi',

@@ -221,7 +221,9 @@ describe('roles', () => {
     await renderProjects();
 
     expect(
-      screen.queryByRole('button', { name: /Add project|Import|Assigned to me|Drafts|Following/ }),
+      screen.queryByRole('button', {
+        name: /Add project|Import|Assigned to me|Unpublished|Following/,
+      }),
     ).not.toBeOnTheScreen();
   });
 
@@ -246,15 +248,17 @@ describe('roles', () => {
     expect(listNames()).toEqual(['Saluran Kaligawe']);
   });
 
-  test('an admin sees drafts marked, and filters by them', async () => {
+  test('an admin sees unpublished projects marked, and filters by them', async () => {
     signInAs('admin');
     stubProjects([BRIDGE, { ...DRAIN, published: false }]);
     await renderProjects();
 
-    pressButton('Drafts');
+    pressButton('Unpublished only');
 
     expect(listNames()).toEqual(['Saluran Kaligawe']);
-    expect(screen.getByText('Draft')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /^Saluran Kaligawe/ })).toHaveTextContent(
+      /Unpublished/,
+    );
   });
 
   test.each([

@@ -11,6 +11,7 @@ import { formatRupiah } from '@/utils/numbers';
 import type { ProjectDetail } from '../types';
 import { Columns } from './Columns';
 import { FactList } from './FactList';
+import { HeadlineAmount } from './HeadlineAmount';
 import { PercentBar } from './PercentBar';
 import { SectionCard } from './SectionCard';
 
@@ -25,7 +26,7 @@ export function FinanceTab({ project }: { project: ProjectDetail }) {
     <Card className="gap-4">
       <View accessible>
         <Text variant="overline">{t('fields.contract_value')}</Text>
-        <Text variant="title">{formatRupiah(contractValue)}</Text>
+        <HeadlineAmount amount={contractValue} />
       </View>
       <FactList
         facts={[

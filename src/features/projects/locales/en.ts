@@ -50,7 +50,16 @@ export const en = {
     daysOverdue_one: '{{count}} day past the end date',
     daysOverdue_other: '{{count}} days past the end date',
     completedOn: 'Completed on {{date}}',
+    staffOnly: 'Only staff can see this project.',
+    publish: 'Publish now',
+    directions: 'Directions',
     noSupervisors: 'Nobody is assigned yet.',
+  },
+  supervisors: {
+    search: 'Search by name',
+    noMatches: 'No supervisor has that name.',
+    none: 'There is no active field supervisor yet.',
+    addAccount: 'Add a staff account',
   },
   finance: {
     financialPct: 'Financial progress',

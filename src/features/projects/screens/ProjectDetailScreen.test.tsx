@@ -1,10 +1,10 @@
 import { onlineManager } from '@tanstack/react-query';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { stubRegion } from '@/features/region/testing/stubRegion';
 import { resetOutbox } from '@/offline/testing/resetOutbox';
 import { getCurrentRoute, renderScreen } from '@/testing/render';
-import { signInAs } from '@/testing/session';
+import { buildProfile, signInAs } from '@/testing/session';
 import { stubApi, stubApiFailure } from '@/testing/stubApi';
 
 import type { ProjectTab } from '../screens';
@@ -120,6 +120,48 @@ describe('actions', () => {
     fireEvent.press(screen.getByRole('button', { name: 'Edit project' }));
 
     expect(getCurrentRoute()).toEqual({ name: 'ProjectEditor', params: { projectId: PROJECT_ID } });
+  });
+});
+
+describe("an admin's Overview", () => {
+  beforeEach(() => {
+    signInAs('admin');
+    const supervisor = buildProfile({ id: 'agus', role: 'supervisor', display_name: 'Agus' });
+    stubApi('get', '/staff', { items: [{ ...supervisor, active: true }], next_cursor: null });
+  });
+
+  test('publishes an unpublished project', async () => {
+    const requests = stubApi('post', '/imports/publish', { project_count: 1 });
+    await renderProject({ published: false });
+    stubApi('get', PROJECT_PATH, buildProjectDetail());
+
+    fireEvent.press(screen.getByRole('button', { name: 'Publish now' }));
+    fireEvent.press(screen.getByRole('button', { name: 'Publish' }));
+
+    await waitFor(() => expect(screen.queryByText('Unpublished')).not.toBeOnTheScreen());
+    expect(requests[0]?.body).toEqual({ project_ids: [PROJECT_ID] });
+  });
+
+  test('assigns the first supervisor', async () => {
+    const requests = stubApi('post', '/imports/assign', { project_count: 1 });
+    await renderProject();
+
+    fireEvent.press(screen.getByRole('button', { name: 'Assign supervisors' }));
+    fireEvent.press(await screen.findByRole('checkbox', { name: 'Agus' }));
+    fireEvent.press(screen.getByRole('button', { name: 'Assign to 1 project' }));
+
+    expect(await screen.findByText('Assigned: Agus')).toBeOnTheScreen();
+    expect(requests[0]?.body).toEqual({ project_ids: [PROJECT_ID], supervisor_ids: ['agus'] });
+  });
+
+  test('leads to the staff editor when there is no supervisor to assign', async () => {
+    stubApi('get', '/staff', { items: [], next_cursor: null });
+    await renderProject();
+
+    fireEvent.press(screen.getByRole('button', { name: 'Assign supervisors' }));
+    fireEvent.press(await screen.findByRole('button', { name: 'Add a staff account' }));
+
+    expect(getCurrentRoute().name).toBe('StaffEditor');
   });
 });
 

@@ -10,6 +10,7 @@ import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { SectionCard } from '@/features/projects/components/SectionCard';
 import type { ColorName } from '@/theme/tokens';
+import { useIsDesktop } from '@/theme/useIsDesktop';
 import { formatDeviation, formatNumber } from '@/utils/numbers';
 
 import { useAttentionQuery } from '../hooks/useSummaryQueries';
@@ -18,7 +19,7 @@ import { ExpandableList } from './ExpandableList';
 type AttentionItem = Schema<'AttentionItem'>;
 type Indicator = AttentionItem['indicator'];
 
-const INITIAL_ROW_COUNT = 2;
+const INITIAL_ROW_COUNTS = { phone: 2, desktop: 5 };
 
 /** In display order. */
 const indicatorColors: Record<Indicator, ColorName> = {
@@ -65,6 +66,7 @@ export function AttentionCard() {
 function IndicatorGroup({ indicator, items }: { indicator: Indicator; items: AttentionItem[] }) {
   const { t } = useTranslation('summary');
   const navigation = useNavigation();
+  const isDesktop = useIsDesktop();
   if (items.length === 0) return null;
 
   function openProject(projectId: string) {
@@ -79,7 +81,7 @@ function IndicatorGroup({ indicator, items }: { indicator: Indicator; items: Att
       </Text>
       <ExpandableList
         items={items}
-        initialCount={INITIAL_ROW_COUNT}
+        initialCount={INITIAL_ROW_COUNTS[isDesktop ? 'desktop' : 'phone']}
         renderItem={(item) => (
           <Touchable
             key={item.project_id}

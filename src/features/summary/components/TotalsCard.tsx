@@ -6,13 +6,18 @@ import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
+import { FactList } from '@/features/projects/components/FactList';
+import { HeadlineAmount } from '@/features/projects/components/HeadlineAmount';
 import { PercentBar } from '@/features/projects/components/PercentBar';
 import { useSession } from '@/session/useSession';
-import { formatRupiah } from '@/utils/numbers';
+import { formatDeviation, formatRupiah } from '@/utils/numbers';
 
 export function TotalsCard({ totals, onPress }: { totals: Schema<'Totals'>; onPress: () => void }) {
-  const { t } = useTranslation('summary');
+  const { t } = useTranslation(['summary', 'common']);
   const { isStaff } = useSession();
+  const { actual_pct: actualPct, planned_pct: plannedPct } = totals;
+  const deviation =
+    actualPct === null || plannedPct === null ? null : formatDeviation(actualPct - plannedPct);
   return (
     <Card className="gap-3">
       <Touchable onPress={onPress}>
@@ -22,14 +27,16 @@ export function TotalsCard({ totals, onPress }: { totals: Schema<'Totals'>; onPr
           </Text>
           <Icon name="chevron-forward" size={16} color="muted" />
         </View>
-        <Text variant="title">{formatRupiah(totals.contract_value)}</Text>
+        <HeadlineAmount amount={totals.contract_value} />
       </Touchable>
-      <PercentBar
-        label={t('physicalProgress')}
-        pct={totals.actual_pct}
-        plannedPct={totals.planned_pct}
-      />
+      <PercentBar label={t('physicalProgress')} pct={actualPct} plannedPct={plannedPct} />
       <PercentBar label={t('disbursed')} pct={totals.disbursed_pct} color="muted" />
+      <FactList
+        facts={[
+          { label: t('common:progress.deviation'), value: deviation },
+          { label: t('amountDisbursed'), value: formatRupiah(totals.disbursed) },
+        ]}
+      />
       <Text variant="small" color="muted">
         {isStaff ? `${t('weighting')} ${t('staffScope')}` : t('weighting')}
       </Text>

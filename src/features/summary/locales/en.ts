@@ -9,6 +9,7 @@ export const en = {
   contractValue: 'Contract value',
   physicalProgress: 'Physical progress',
   disbursed: 'Disbursed',
+  amountDisbursed: 'Amount disbursed',
   weighting: 'Progress is weighted by contract value.',
   staffScope: 'Staff also see unpublished projects here.',
   byCategory: 'By category',

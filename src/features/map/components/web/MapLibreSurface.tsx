@@ -102,7 +102,8 @@ export function MapLibreSurface({
     map?.fitBounds(toLngLatBounds(bounds), { duration: MOVE_DURATION_MS, linear: true });
   useImperativeHandle(ref, () => ({
     showBounds,
-    panTo: (center) => map?.panTo(center, { duration: MOVE_DURATION_MS }),
+    panTo: (center) =>
+      map?.panTo(center, { duration: MOVE_DURATION_MS, offset: [0, -bottomInset / 2] }),
   }));
 
   return (

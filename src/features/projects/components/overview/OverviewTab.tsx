@@ -8,15 +8,17 @@ import { DetailsCard } from './DetailsCard';
 import { LocationCard } from './LocationCard';
 import { StatusCard } from './StatusCard';
 import { SupervisorsCard } from './SupervisorsCard';
+import { UnpublishedNotice } from './UnpublishedNotice';
 
 type OverviewTabProps = { project: ProjectDetail; onOpenMedia: () => void };
 
 export function OverviewTab({ project, onOpenMedia }: OverviewTabProps) {
-  const { isStaff } = useSession();
+  const { isStaff, isAdmin } = useSession();
   return (
     <Columns
       left={
         <>
+          {isAdmin && <UnpublishedNotice project={project} />}
           <StatusCard project={project} onOpenMedia={onOpenMedia} />
           <ProblemFlagCard project={project} />
           <DetailsCard project={project} />
@@ -25,7 +27,7 @@ export function OverviewTab({ project, onOpenMedia }: OverviewTabProps) {
       right={
         <>
           <LocationCard project={project} />
-          {isStaff && <SupervisorsCard supervisors={project.supervisors} />}
+          {isStaff && <SupervisorsCard project={project} />}
           <ChangeHistory project={project} />
         </>
       }
