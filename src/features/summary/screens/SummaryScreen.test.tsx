@@ -53,7 +53,7 @@ async function renderSummary() {
 test("shows the totals of the server's default year", async () => {
   await renderSummary();
 
-  for (const text of ['Summary 2027', '54% · 59% planned', '47%']) {
+  for (const text of ['Summary 2027', '54% · 59% planned', '47%', '−5 pts', 'Rp 87.617.400.000']) {
     expect(screen.getByText(text)).toBeOnTheScreen();
   }
   expect(screen.getByRole('button', { name: '19 On track' })).toBeOnTheScreen();
