@@ -26,7 +26,6 @@ export function WorkSection({ control }: { control: ProjectFormControl }) {
         // A contract's name rarely fits one line of a phone.
         multiline
         submitBehavior="blurAndSubmit"
-        style={{ minHeight: 72, textAlignVertical: 'top' }}
       />
       <SelectField
         control={control}

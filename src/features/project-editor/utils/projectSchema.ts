@@ -35,9 +35,7 @@ export const dateSchema = z
   .refine((date) => date === '' || isSupportedDate(date), createIssue('year_out_of_range'));
 
 const fieldsSchema = z.object({
-  name: limitText(MAX_LENGTHS.name)
-    .min(MIN_NAME_LENGTH)
-    .transform((name) => name.replace(/\s*\n\s*/g, ' ')),
+  name: limitText(MAX_LENGTHS.name).min(MIN_NAME_LENGTH),
   category: requireValue(z.custom<ProjectDetail['category']>((value) => value !== null)),
   description: limitText(MAX_LENGTHS.note),
   location: requireValue(z.object({ lat: z.number(), lng: z.number() })),

@@ -7,7 +7,8 @@ import { resolvePoints } from './schedule';
 
 function toProjectFields(values: ValidProjectValues) {
   return {
-    name: values.name,
+    // The input wraps, so a paste or the browser's Enter key can add a line break.
+    name: values.name.replace(/\s*\n\s*/g, ' '),
     category: values.category,
     description: values.description || null,
     ...values.location,
