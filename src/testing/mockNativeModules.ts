@@ -1,5 +1,10 @@
 import 'react-native-gesture-handler/jestSetup';
 
+import { Platform } from 'react-native';
+
+// Animated then jumps to each end value, and renders no frames outside act().
+Object.defineProperty(Platform, 'isDisableAnimations', { value: true });
+
 jest.mock('@expo/vector-icons/Ionicons', () => require('./mocks/ionicons'));
 jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,

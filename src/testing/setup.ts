@@ -1,3 +1,5 @@
+import './unmountAfterEach';
+
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { notifyManager, onlineManager } from '@tanstack/react-query';
 import { act, configure } from '@testing-library/react-native';

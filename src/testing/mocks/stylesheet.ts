@@ -1,2 +1,2 @@
-// Jest does not compile Tailwind, so classes have no effect in tests.
+// Classes have no effect in tests, apart from ThemeProvider's, which compile Tailwind themselves.
 export {};
