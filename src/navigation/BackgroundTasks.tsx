@@ -1,5 +1,6 @@
 import { useProfileSync } from '@/features/account/hooks/useProfileSync';
 import { useSessionExpiryToast } from '@/features/account/hooks/useSessionExpiryToast';
+import { useResumeSignOuts } from '@/features/account/hooks/useSignOut';
 import { usePushNotifications } from '@/features/alerts/hooks/usePushNotifications';
 import { useSentItemToasts } from '@/features/outbox/hooks/useSentItemToasts';
 import { usePrefetchAssignedProjects } from '@/features/progress/hooks/usePrefetchAssignedProjects';
@@ -9,6 +10,7 @@ import { useVillagesQuery } from '@/features/region/hooks/useVillagesQuery';
 export function BackgroundTasks() {
   useProfileSync();
   useSessionExpiryToast();
+  useResumeSignOuts();
   usePushNotifications();
   useSentItemToasts();
   // These two fill the cache before someone needs it with no signal.
