@@ -26,7 +26,7 @@ export function Chip({ label, isSelected, onPress, dotColor, icon }: ChipProps) 
       aria-pressed={isSelected}
       accessibilityState={{ selected: isSelected }}
       onPress={onPress}
-      className="min-h-11 justify-center rounded-full"
+      className="min-h-11 justify-center rounded-full py-1"
     >
       <View
         className={clsx(

@@ -1,6 +1,6 @@
-import type { PropsWithChildren } from 'react';
+import { useEffect, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, View } from 'react-native';
+import { Keyboard, Modal, ScrollView, View } from 'react-native';
 
 import { getErrorMessage } from '@/i18n/errorMessages';
 
@@ -8,6 +8,7 @@ import { Backdrop } from './Backdrop';
 import { Button } from './Button';
 import { Notice } from './Notice';
 import { Text } from './Text';
+import { useCloseOnBlur } from './useCloseOnBlur';
 
 type ConfirmDialogProps = PropsWithChildren<{
   isVisible: boolean;
@@ -41,6 +42,13 @@ export function ConfirmDialog({
   function cancel() {
     if (!isLoading) onCancel();
   }
+
+  useCloseOnBlur(isVisible, cancel);
+
+  useEffect(() => {
+    // An open keyboard would cover the buttons, and take the first tap.
+    if (isVisible) Keyboard.dismiss();
+  }, [isVisible]);
 
   return (
     <Modal

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 export function FooterBar({ children }: PropsWithChildren) {
   const insets = useSafeAreaInsets();
   return (
-    <View className="bg-bar" style={{ paddingBottom: insets.bottom }}>
+    <View className="border-t border-black/10 bg-bar" style={{ paddingBottom: insets.bottom }}>
       <View className="w-full max-w-form gap-2.5 self-center px-4 py-3">{children}</View>
     </View>
   );

@@ -1,5 +1,5 @@
-import type { PropsWithChildren } from 'react';
-import { View } from 'react-native';
+import { useEffect, type PropsWithChildren } from 'react';
+import { AccessibilityInfo, Platform, View } from 'react-native';
 
 import { useTheme } from '@/theme/useTheme';
 
@@ -23,9 +23,16 @@ type NoticeProps = PropsWithChildren<{
 /** A tinted inline message. Children, such as a text button, go under it. */
 export function Notice({ message, title, color = 'info', icon, children }: NoticeProps) {
   const { getTint } = useTheme();
+  const isError = color === 'danger';
+
+  useEffect(() => {
+    // VoiceOver has no live regions.
+    if (isError && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
+  }, [isError, message]);
+
   return (
     <View
-      role={color === 'danger' ? 'alert' : undefined}
+      role={isError ? 'alert' : undefined}
       aria-live="polite"
       className="flex-row gap-2.5 rounded-control p-3"
       style={{ backgroundColor: getTint(color) }}

@@ -12,7 +12,7 @@ export function Pill({ label, color = 'muted', icon }: PillProps) {
   const { getTint } = useTheme();
   return (
     <View
-      className="max-w-full flex-row items-center gap-1 self-start rounded-full px-2.5 py-1"
+      className="max-w-full flex-row items-center gap-1 self-start rounded-card px-2.5 py-1"
       style={{ backgroundColor: getTint(color) }}
     >
       {icon && <Icon name={icon} size={13} color={color} />}

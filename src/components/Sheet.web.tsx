@@ -5,12 +5,14 @@ import { useIsDesktop } from '@/theme/useIsDesktop';
 
 import { Backdrop } from './Backdrop';
 import { SheetContent, type SheetProps } from './SheetContent';
+import { useCloseOnBlur } from './useCloseOnBlur';
 
 export { Fragment as SheetProvider } from 'react';
 
 /** A modal that traps focus and closes on Escape: at the bottom on a phone, centred on desktop. */
 export function Sheet({ isVisible, ...contentProps }: SheetProps) {
   const isDesktop = useIsDesktop();
+  useCloseOnBlur(isVisible, contentProps.onClose);
   return (
     <Modal
       visible={isVisible}

@@ -9,6 +9,8 @@ export type SheetProps = PropsWithChildren<{
   isVisible: boolean;
   title: string;
   onClose: () => void;
+  /** For a control that is dragged, such as a picker wheel. Only the handle then drags the sheet. */
+  hasOwnGestures?: boolean;
 }>;
 
 export function SheetContent({ title, onClose, children }: Omit<SheetProps, 'isVisible'>) {

@@ -20,7 +20,7 @@ function ToastCard({ type, message }: { type: ToastType; message?: string }) {
   return (
     <View
       role="status"
-      className="mx-4 max-w-[480px] flex-row items-center gap-2.5 rounded-control border border-border bg-card px-4 py-3"
+      className="w-[92%] max-w-[480px] flex-row items-center gap-2.5 rounded-control border border-muted/50 bg-card px-4 py-3"
       style={{ boxShadow: '0 6px 20px rgba(0, 0, 0, 0.3)' }}
     >
       <Icon name={icon} color={color} />

@@ -8,7 +8,11 @@ import {
   type View,
 } from 'react-native';
 
+import { useTheme } from '@/theme/useTheme';
+
 export type TouchableProps = PressableProps & { ref?: Ref<View> };
+
+const hoverClassNames = { dark: 'web:hover:brightness-110', light: 'web:hover:brightness-[0.98]' };
 
 const SPACE_ACTIVATED_ROLES = ['checkbox', 'radio', 'switch', 'tab'];
 
@@ -26,12 +30,13 @@ function getSpaceKeyProps({ role = 'button', disabled, onPress }: TouchableProps
 
 /** A Pressable with the app's pressed and hover feedback. global.css draws the focus ring. */
 export function Touchable({ className, ...props }: TouchableProps) {
+  const { scheme } = useTheme();
   return (
     <Pressable
       role="button"
       className={clsx(
         'active:opacity-70',
-        !props.disabled && 'web:transition web:hover:brightness-110',
+        !props.disabled && ['web:transition', hoverClassNames[scheme]],
         className,
       )}
       {...getSpaceKeyProps(props)}

@@ -1,6 +1,7 @@
 import { getLocales } from 'expo-localization';
 import { createInstance, type Resource } from 'i18next';
 import { initReactI18next } from 'react-i18next';
+import { AppState } from 'react-native';
 
 import { usePreferences } from '@/session/preferences';
 
@@ -19,6 +20,11 @@ export function getLanguage(): Language {
   return i18n.language === 'id' ? 'id' : 'en';
 }
 
+function updateLanguage(): void {
+  const language = resolveLanguage();
+  if (language !== i18n.language) void i18n.changeLanguage(language);
+}
+
 export function initializeI18n(resources: Resource): void {
   i18n.on('languageChanged', (language) => {
     if (typeof document !== 'undefined') document.documentElement.lang = language;
@@ -32,7 +38,7 @@ export function initializeI18n(resources: Resource): void {
     initAsync: false,
     interpolation: { escapeValue: false },
   });
-  usePreferences.subscribe((state, previousState) => {
-    if (state.language !== previousState.language) void i18n.changeLanguage(resolveLanguage());
-  });
+  usePreferences.subscribe(updateLanguage);
+  // Android keeps the app running while the device's language changes.
+  AppState.addEventListener('change', updateLanguage);
 }

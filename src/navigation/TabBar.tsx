@@ -21,7 +21,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
     <View
       role="navigation"
       aria-label={t('navigation.label')}
-      className="bg-bar"
+      className="border-t border-black/10 bg-bar"
       style={{ paddingBottom: insets.bottom }}
     >
       <View role="tablist" className="flex-row">

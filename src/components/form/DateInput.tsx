@@ -55,7 +55,12 @@ export function DateInput({
         onPress={openPicker}
       />
       {Platform.OS === 'ios' && (
-        <Sheet isVisible={isSheetVisible} title={label} onClose={() => setIsSheetVisible(false)}>
+        <Sheet
+          hasOwnGestures
+          isVisible={isSheetVisible}
+          title={label}
+          onClose={() => setIsSheetVisible(false)}
+        >
           <DateTimePicker
             {...pickerProps}
             display="inline"

@@ -39,7 +39,12 @@ export function Select<Value extends string>({
         isInvalid={isInvalid}
         onPress={() => setIsSheetVisible(true)}
       />
-      <Sheet isVisible={isSheetVisible} title={label} onClose={() => setIsSheetVisible(false)}>
+      <Sheet
+        hasOwnGestures
+        isVisible={isSheetVisible}
+        title={label}
+        onClose={() => setIsSheetVisible(false)}
+      >
         <Picker
           testID="select-wheel"
           selectedValue={displayedOption?.value}

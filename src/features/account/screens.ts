@@ -2,7 +2,8 @@ import { lazyScreen, type ScreenDefinitions } from '@/navigation/screenDefinitio
 
 export type AccountParams = {
   Account: undefined;
-  SignIn: undefined;
+  /** With `intent: 'report'`, a citizen continues to the report form. */
+  SignIn: { intent?: 'report' } | undefined;
   ChangePassword: undefined;
   ReplacePassword: undefined;
 };

@@ -7,6 +7,7 @@ export const en = {
     delete: 'Delete',
     done: 'Done',
     edit: 'Edit',
+    loadMore: 'Load more',
     openSettings: 'Open settings',
     retry: 'Try again',
     save: 'Save',

@@ -1,9 +1,9 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { useSessionStore } from '@/session/sessionStore';
 import { enterText, pressButton } from '@/testing/interactions';
 import { getCurrentRoute, renderScreen } from '@/testing/render';
-import { buildProfile } from '@/testing/session';
+import { buildProfile, signInAs } from '@/testing/session';
 import { stubApi, stubApiFailure } from '@/testing/stubApi';
 
 import { SignInScreen } from './SignInScreen';
@@ -55,4 +55,16 @@ test.each(['network', 'timeout'])('a %s failure offers a retry', async (failure)
   await pressButton('Try again');
 
   expect(await screen.findByText('Signed in as Sri Wahyuni')).toBeOnTheScreen();
+});
+
+test.each([
+  ['citizen', 'NewReport'],
+  ['supervisor', 'Tabs'],
+])('a %s who signs in to report continues to %s', async (role, expectedRouteName) => {
+  stubApi('get', '/auth/providers', { items: [], next_cursor: null });
+  renderScreen(<SignInScreen />, { params: { intent: 'report' } });
+
+  await act(async () => void signInAs(role));
+
+  expect(getCurrentRoute().name).toBe(expectedRouteName);
 });

@@ -1,4 +1,4 @@
-import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -10,6 +10,7 @@ import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { showToast } from '@/components/Toast';
 import { SocialSignInButtons } from '@/features/social/components/SocialSignInButtons';
+import { useScreenParams, useStackNavigation } from '@/navigation/hooks';
 import { useSession } from '@/session/useSession';
 
 import { StaffSignInForm } from '../components/StaffSignInForm';
@@ -20,16 +21,20 @@ const KEYBOARD_CLEARANCE = 150;
 
 export function SignInScreen() {
   const { t } = useTranslation('account');
-  const navigation = useNavigation();
-  const displayName = useSession().profile?.display_name;
+  const navigation = useStackNavigation();
+  const intent = useScreenParams<'SignIn'>()?.intent;
+  const { profile, isCitizen } = useSession();
+  const displayName = profile?.display_name;
+  const shouldStartReport = isCitizen && intent === 'report';
 
   // Any way of signing in returns to the screen that asked for it.
   useFocusEffect(
     useCallback(() => {
       if (displayName === undefined) return;
       showToast(t('signIn.welcome', { name: displayName }));
-      navigation.goBack();
-    }, [displayName, navigation, t]),
+      if (shouldStartReport) navigation.replace('NewReport');
+      else navigation.goBack();
+    }, [displayName, navigation, shouldStartReport, t]),
   );
 
   return (

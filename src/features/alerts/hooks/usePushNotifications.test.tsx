@@ -80,3 +80,12 @@ test('sign-out removes delivered notifications', async () => {
 
   expect(Notifications.dismissAllNotificationsAsync).toHaveBeenCalledTimes(1);
 });
+
+test('an arriving notification does not register the device again', async () => {
+  const requests = renderWithPermission({ granted: true });
+  await waitFor(() => expect(requests).toHaveLength(1));
+
+  await act(async () => Notifications.addNotificationReceivedListener.mock.lastCall[0]());
+
+  expect(Notifications.getExpoPushTokenAsync).toHaveBeenCalledTimes(1);
+});

@@ -26,7 +26,8 @@ export function usePushNotifications(): void {
       return true;
     },
     enabled: permission === 'granted' && profile !== null && !profile.must_change_password,
-    staleTime: Infinity,
+    // Unlike Infinity, 'static' also ignores the invalidation below.
+    staleTime: 'static',
     gcTime: 0,
   });
 

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
+import { loadNextPage, NextPageFooter } from '@/components/NextPageFooter';
 import { QueryState } from '@/components/QueryState';
 import { RowListSkeleton } from '@/components/RowListSkeleton';
 import { TabScreen } from '@/components/Screen';
@@ -28,13 +29,11 @@ export function AlertsScreen() {
 
   function openAlert(alert: Alert) {
     if (!alert.read) markRead({ alertId: alert.id });
-    if (alert.kind === 'project_late')
+    if (alert.kind === 'project_late') {
       navigation.navigate('ProjectDetail', { projectId: alert.target_id, tab: 'progress' });
-    else navigation.navigate('ReportDetail', { reportId: alert.target_id });
-  }
-
-  function loadNextPage() {
-    if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
+    } else {
+      navigation.navigate('ReportDetail', { reportId: alert.target_id });
+    }
   }
 
   return (
@@ -67,9 +66,9 @@ export function AlertsScreen() {
             // A new alert at the top should come into view.
             maintainVisibleContentPosition={{ disabled: true }}
             refreshControl={refreshControl}
-            onEndReached={loadNextPage}
+            onEndReached={() => loadNextPage(query)}
             ListHeaderComponent={PushPrompt}
-            ListFooterComponent={query.isFetchingNextPage ? <RowListSkeleton count={1} /> : null}
+            ListFooterComponent={<NextPageFooter query={query} />}
             ListEmptyComponent={
               <EmptyState
                 illustration="hardHat"

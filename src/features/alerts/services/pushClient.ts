@@ -56,7 +56,10 @@ export const pushClient: PushClient = {
   getLaunchPath: () => getTargetPath(Notifications.getLastNotificationResponse()),
 
   subscribeToTaps(listener) {
+    // Android keeps the last tap, and would replay it each time that it recreates the activity.
+    Notifications.clearLastNotificationResponse();
     const subscription = Notifications.addNotificationResponseReceivedListener((response) => {
+      Notifications.clearLastNotificationResponse();
       const path = getTargetPath(response);
       if (path) listener(path);
     });

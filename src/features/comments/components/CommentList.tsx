@@ -1,9 +1,8 @@
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactElement, Ref } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 
-import { Button } from '@/components/Button';
+import { loadNextPage, NextPageFooter } from '@/components/NextPageFooter';
 import { QueryState } from '@/components/QueryState';
 import { RowListSkeleton } from '@/components/RowListSkeleton';
 import { useRefreshControl } from '@/components/useRefreshControl';
@@ -25,27 +24,13 @@ export function CommentList<Item extends { id: string }>({
   emptyState,
   ref,
 }: CommentListProps<Item>) {
-  const { t } = useTranslation('comments');
   const refreshControl = useRefreshControl(query);
-
-  function loadNextPage() {
-    if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
-  }
 
   const skeleton = (
     <View className="pt-4">
       <RowListSkeleton count={4} />
     </View>
   );
-  // The button is the retry for a page that failed to load on scrolling.
-  const footer = query.hasNextPage ? (
-    <Button
-      variant="text"
-      label={t('loadMore')}
-      isLoading={query.isFetchingNextPage}
-      onPress={loadNextPage}
-    />
-  ) : null;
 
   return (
     <View className="flex-1 overflow-hidden">
@@ -62,8 +47,8 @@ export function CommentList<Item extends { id: string }>({
             keyboardDismissMode="on-drag"
             keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}
-            onEndReached={loadNextPage}
-            ListFooterComponent={footer}
+            onEndReached={() => loadNextPage(query)}
+            ListFooterComponent={<NextPageFooter query={query} />}
             ListEmptyComponent={emptyState}
           />
         )}

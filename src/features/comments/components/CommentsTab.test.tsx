@@ -64,7 +64,7 @@ describe('reading', () => {
     );
     renderScreen(<CommentsTab projectId="project-1" />);
 
-    await pressButton('Load older comments');
+    await pressButton('Load more');
 
     expect(await screen.findByText('Komentar lama')).toBeOnTheScreen();
   });

@@ -25,13 +25,6 @@ export function ModeratedCommentCard({ comment }: { comment: ModeratedComment })
     onPress: () => review.mutate({ id: comment.id, hidden }),
     className: 'grow',
   });
-  const flagPill = comment.flag_count > 0 && (
-    <Pill
-      icon="flag"
-      color="warning"
-      label={t('moderation.flagCount', { count: comment.flag_count })}
-    />
-  );
 
   return (
     <Card role="article" className="gap-3">
@@ -47,7 +40,14 @@ export function ModeratedCommentCard({ comment }: { comment: ModeratedComment })
         </Text>
         <Icon name="chevron-forward" size={14} color="muted" />
       </Touchable>
-      <CommentContent comment={comment} accessory={flagPill} />
+      <CommentContent comment={comment} />
+      {comment.flag_count > 0 && (
+        <Pill
+          icon="flag"
+          color="warning"
+          label={t('moderation.flagCount', { count: comment.flag_count })}
+        />
+      )}
       <View className="flex-row flex-wrap gap-2.5">
         <Button
           variant="secondary"

@@ -3,7 +3,6 @@ export const en = {
   you: 'You',
   hidden: 'Hidden',
   flaggedByYou: 'Flagged by you',
-  loadMore: 'Load older comments',
   empty: {
     title: 'No comments yet',
     message: 'Questions and feedback about this project appear here.',

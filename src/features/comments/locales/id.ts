@@ -3,18 +3,17 @@ import type { Translation } from '@/i18n/types';
 import type { en } from './en';
 
 export const id: Translation<typeof en> = {
-  deletedAuthor: 'Akun terhapus',
+  deletedAuthor: 'Akun dihapus',
   you: 'Anda',
   hidden: 'Disembunyikan',
   flaggedByYou: 'Anda laporkan',
-  loadMore: 'Muat komentar sebelumnya',
   empty: {
     title: 'Belum ada komentar',
     message: 'Pertanyaan dan masukan tentang proyek ini tampil di sini.',
   },
   signIn: {
     action: 'Masuk untuk berkomentar',
-    staffMessage: 'Komentar hanya untuk akun warga. Anda masuk sebagai petugas.',
+    staffMessage: 'Komentar hanya untuk akun warga. Anda masuk sebagai pegawai.',
   },
   composer: {
     label: 'Tulis komentar',
@@ -52,8 +51,8 @@ export const id: Translation<typeof en> = {
     title: 'Komentar dilaporkan',
     stateLabel: 'Komentar yang ditampilkan',
     states: { flagged: 'Perlu ditinjau', hidden: 'Disembunyikan' },
-    flagCount_one: '{{count}} laporan',
-    flagCount_other: '{{count}} laporan',
+    flagCount_one: 'Dilaporkan {{count}} kali',
+    flagCount_other: 'Dilaporkan {{count}} kali',
     hide: 'Sembunyikan',
     keep: 'Biarkan',
     restore: 'Pulihkan',

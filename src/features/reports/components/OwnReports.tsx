@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { EmptyState } from '@/components/EmptyState';
 import { FLOATING_BUTTON_CLEARANCE, FloatingButton } from '@/components/FloatingButton';
+import { loadNextPage, NextPageFooter } from '@/components/NextPageFooter';
 import { QueryState } from '@/components/QueryState';
 import { TabScreen } from '@/components/Screen';
 import { ScreenTitle } from '@/components/ScreenTitle';
@@ -14,7 +15,7 @@ import { usePendingReports } from '@/offline';
 
 import { useOwnReportsQuery } from '../hooks/useOwnReportsQuery';
 import { OwnReportCard } from './OwnReportCard';
-import { loadNextPage, NextPageState, ReportListSkeleton } from './ReportListParts';
+import { ReportListSkeleton } from './ReportListSkeleton';
 
 export function OwnReports() {
   const { t } = useTranslation('reports');
@@ -65,7 +66,7 @@ export function OwnReports() {
         )}
         ListHeaderComponent={header}
         ListEmptyComponent={emptyState}
-        ListFooterComponent={<NextPageState query={query} />}
+        ListFooterComponent={<NextPageFooter query={query} />}
         onEndReached={() => loadNextPage(query)}
         refreshControl={refreshControl}
         // A new report appears above the first row, and must not be scrolled out of view.

@@ -38,7 +38,10 @@ export function SignInInvitation() {
             </View>
           ))}
         </Card>
-        <Button label={t('invitation.action')} onPress={() => navigation.navigate('SignIn')} />
+        <Button
+          label={t('invitation.action')}
+          onPress={() => navigation.navigate('SignIn', { intent: 'report' })}
+        />
       </ScrollView>
     </TabScreen>
   );

@@ -6,6 +6,7 @@ export const reportKeys = {
   lists: ['reports', 'list'],
   own: ['reports', 'list', 'own'],
   triage: (filters: TriageFilters) => ['reports', 'list', 'triage', filters],
+  maps: ['reports', 'map'],
   map: (filters: TriageFilters) => ['reports', 'map', filters],
   detail: (reportId: string) => ['reports', 'detail', reportId],
 } as const;

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { Keyboard } from 'react-native';
 
 import { useIsOnline, type ReportValues } from '@/offline';
 
@@ -22,7 +21,6 @@ export function useNearbyPrompt() {
       ? await fetchNearbyReports({ category, lat, lng }).catch(() => [])
       : [];
     if (reports.length === 0) return { duplicateOfId: duplicate_of_id ?? null };
-    Keyboard.dismiss();
     return new Promise((resolve) => setPrompt({ reports, resolve }));
   }
 

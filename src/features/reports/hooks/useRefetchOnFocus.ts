@@ -9,8 +9,9 @@ export function useRefetchOnFocus(): void {
   const queryClient = useQueryClient();
   useFocusEffect(
     useCallback(() => {
-      const filters = { queryKey: reportKeys.lists, type: 'active' } as const;
-      void queryClient.refetchQueries(filters, { cancelRefetch: false });
+      for (const queryKey of [reportKeys.lists, reportKeys.maps]) {
+        void queryClient.refetchQueries({ queryKey, type: 'active' }, { cancelRefetch: false });
+      }
     }, [queryClient]),
   );
 }

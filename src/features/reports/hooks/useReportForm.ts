@@ -8,7 +8,7 @@ import { localFileSchema, toApiError, type ReportItem } from '@/offline';
 import type { ReportCategory } from '../types';
 
 export const MAX_PHOTO_COUNT = 4;
-export const MIN_DESCRIPTION_LENGTH = 10;
+const MIN_DESCRIPTION_LENGTH = 10;
 export const MAX_DESCRIPTION_LENGTH = 2000;
 export const MAX_ADDRESS_LENGTH = 300;
 

@@ -19,7 +19,7 @@ export const id: Translation<typeof en> = {
     steps: {
       photo: 'Ambil foto dan tandai lokasinya',
       review: 'Dinas memeriksa dan menindaklanjuti',
-      follow: 'Anda dikabari di setiap tahap',
+      follow: 'Anda menerima kabar di setiap tahap',
     },
     action: 'Masuk untuk membuat aduan',
   },
@@ -38,16 +38,17 @@ export const id: Translation<typeof en> = {
     photos: 'Foto',
     description: 'Keterangan',
     descriptionPlaceholder: 'Apa yang rusak, seberapa parah, dan sejak kapan?',
-    privacy: 'Nama, foto, dan keterangan Anda hanya terlihat oleh Anda dan petugas dinas.',
+    privacy: 'Nama, foto, dan keterangan Anda hanya terlihat oleh Anda dan pegawai dinas.',
     send: 'Kirim aduan',
     queued: 'Tersimpan. Aduan dikirim saat Anda kembali online.',
     openReports: 'Buka daftar aduan',
     citizensOnly: {
       title: 'Aduan dibuat oleh warga',
-      message: 'Akun petugas menindaklanjuti aduan. Gunakan akun warga untuk mengirim aduan.',
+      message:
+        'Akun pegawai digunakan untuk menindaklanjuti aduan. Gunakan akun warga untuk mengirim aduan.',
     },
     notQueued: {
-      title: 'Aduan ini tidak lagi menunggu',
+      title: 'Aduan tidak ada dalam antrean',
       message: 'Aduan sudah terkirim atau dibuang.',
     },
   },
@@ -59,7 +60,7 @@ export const id: Translation<typeof en> = {
   },
   emergency: {
     title: 'Ada yang dalam bahaya?',
-    message: 'Hubungi bantuan darurat lebih dulu. Aduan tidak dipantau 24 jam.',
+    message: 'Hubungi bantuan darurat terlebih dahulu. Aduan tidak dipantau 24 jam.',
     call: 'Telepon {{phoneNumber}}',
     cannotCall: 'Perangkat ini tidak dapat menelepon.',
   },
@@ -110,7 +111,7 @@ export const id: Translation<typeof en> = {
     summary_other: '{{count}} warga mengadukan masalah ini.',
     unlink: 'Pisahkan',
     unlinkTitle: 'Pisahkan aduan {{ticket}}?',
-    unlinkMessage: 'Aduan ini akan punya status sendiri dan tidak dapat digabungkan lagi.',
+    unlinkMessage: 'Aduan ini akan memiliki status sendiri dan tidak dapat digabungkan lagi.',
     unlinked: 'Aduan {{ticket}} dipisahkan',
   },
   triage: {

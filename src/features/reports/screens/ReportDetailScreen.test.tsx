@@ -3,6 +3,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
 
 import { queryClient } from '@/api/queryClient';
+import { buildAlert, buildAlertPage } from '@/features/alerts/testing/builders';
 import { stubRegion } from '@/features/region/testing/stubRegion';
 import { getCurrentRoute, renderScreen } from '@/testing/render';
 import { signInAs } from '@/testing/session';
@@ -177,4 +178,18 @@ describe('staff', () => {
 
     expect(screen.getByText(/^Deleted account/)).toBeOnTheScreen();
   });
+});
+
+test('opening a report marks only its own alert as read', async () => {
+  signInAs('admin');
+  const alerts = [
+    buildAlert({ id: 'alert-1', kind: 'new_report', target_id: 'report-2' }),
+    buildAlert({ id: 'alert-2', kind: 'new_report', target_id: 'report-1' }),
+  ];
+  stubApi('get', '/alerts', buildAlertPage(alerts));
+  const requests = stubApi('patch', '/alerts/{alert_id}');
+
+  await openReport();
+
+  await waitFor(() => expect(requests.map(({ url }) => url)).toEqual(['/alerts/alert-2']));
 });

@@ -6,6 +6,7 @@ import { enqueueReport } from '@/offline';
 import { importPhoto, REPORT_VALUES } from '@/offline/testing/fixtures';
 import { resetOutbox } from '@/offline/testing/resetOutbox';
 import { selectOption } from '@/testing/fields';
+import { pressButton } from '@/testing/interactions';
 import { getCurrentRoute, renderScreen } from '@/testing/render';
 import { signInAs } from '@/testing/session';
 import { stubApi, stubApiFailure } from '@/testing/stubApi';
@@ -65,6 +66,23 @@ describe('a citizen', () => {
     fireEvent.press(retryButton);
 
     expect(await screen.findByText('#0987 · Road')).toBeOnTheScreen();
+  });
+
+  test('retries a second page that failed to load', async () => {
+    const firstPage = { items: [buildReport()], next_cursor: 'page-2', unread_count: 0 };
+    stubApi('get', '/reports', ({ params }) => {
+      if (params.cursor) throw new Error('The second page is unavailable');
+      return firstPage;
+    });
+    renderScreen(<ReportsScreen />);
+    await screen.findByRole('button', { name: 'Load more', busy: false });
+    await pressButton('Load more');
+    await screen.findByText('Something went wrong. Try again.');
+    stubOwnReports([buildReport({ id: 'report-2', ticket_number: 12 })]);
+
+    await pressButton('Load more');
+
+    expect(await screen.findByText('#0012 · Road')).toBeOnTheScreen();
   });
 
   test('sees a queued report offline, with no cached list', async () => {

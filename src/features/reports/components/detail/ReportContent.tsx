@@ -6,6 +6,7 @@ import { QueryState } from '@/components/QueryState';
 import { Skeleton } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
 import { useRefreshControl } from '@/components/useRefreshControl';
+import { useMarkReportAlertRead } from '@/features/alerts/hooks/useMarkReportAlertRead';
 import { useSession } from '@/session/useSession';
 import { formatDateTime } from '@/utils/dates';
 
@@ -49,6 +50,7 @@ function LoadedContent({
   const { isStaff } = useSession();
   const refreshControl = useRefreshControl(query);
   useMarkReadOnView(report);
+  useMarkReportAlertRead(report.id);
 
   const authorName = report.author_id ? report.author_name : t('detail.deletedAuthor');
   const byline = [isStaff && authorName, formatDateTime(report.recorded_at)].filter(Boolean);

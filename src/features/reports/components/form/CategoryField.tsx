@@ -33,7 +33,7 @@ export function CategoryField({ control }: Pick<ReportForm, 'control'>) {
               aria-label={t(`common:category.${category}`)}
               onPress={() => field.onChange(category)}
               className={clsx(
-                'min-h-[66px] grow items-center justify-center gap-1 rounded-control border bg-card px-1 py-2',
+                'min-h-[66px] grow items-center justify-center gap-1 rounded-control border bg-card px-1 py-2 web:min-w-min',
                 hasLargeText ? 'basis-[45%]' : 'basis-[30%]',
                 isSelected ? 'border-accent-text' : 'border-border',
               )}

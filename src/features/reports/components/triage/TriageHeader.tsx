@@ -1,7 +1,7 @@
 import { clsx } from 'clsx';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Chip, ChipRow } from '@/components/Chip';
 import { IconButton } from '@/components/IconButton';
@@ -42,10 +42,7 @@ export function TriageHeader({ filterState, isMap, onToggleMap }: TriageHeaderPr
         icon="options-outline"
         label={t('triage.filterTitle')}
         badgeCount={[filters.category, filters.district, filters.sort].filter(Boolean).length}
-        onPress={() => {
-          Keyboard.dismiss();
-          setIsSheetVisible(true);
-        }}
+        onPress={() => setIsSheetVisible(true)}
       />
     </View>
   );

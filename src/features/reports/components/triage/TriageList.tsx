@@ -3,12 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { EmptyState } from '@/components/EmptyState';
+import { loadNextPage, NextPageFooter } from '@/components/NextPageFooter';
 import { QueryState } from '@/components/QueryState';
 import { useRefreshControl } from '@/components/useRefreshControl';
 
 import type { TriageFilterState } from '../../hooks/useTriageFilters';
 import { useTriageQuery } from '../../hooks/useTriageQueries';
-import { loadNextPage, NextPageState, ReportListSkeleton } from '../ReportListParts';
+import { ReportListSkeleton } from '../ReportListSkeleton';
 import { TriageCard } from './TriageCard';
 
 export type TriageResultsProps = {
@@ -58,7 +59,7 @@ export function TriageList({ filterState, selectedId, onOpenReport }: TriageResu
           {() => emptyState}
         </QueryState>
       }
-      ListFooterComponent={<NextPageState query={query} />}
+      ListFooterComponent={<NextPageFooter query={query} />}
       onEndReached={() => loadNextPage(query)}
       refreshControl={refreshControl}
       maintainVisibleContentPosition={{ disabled: true }}
