@@ -15,7 +15,13 @@ import { resetApiStubs } from './stubApi';
 
 initializeI18n({ en, id });
 configure({ asyncUtilTimeout: 15_000 });
-notifyManager.setNotifyFunction((notify) => act(() => notify()));
+
+// During waitFor, act() flushes the effects of a query's result at once. Elsewhere a test awaits
+// its own act(), whose queue a nested call would close early.
+notifyManager.setNotifyFunction((notify) => {
+  if (Reflect.get(globalThis, 'IS_REACT_ACT_ENVIRONMENT')) notify();
+  else act(() => notify());
+});
 
 const { queries, mutations } = queryClient.getDefaultOptions();
 // An infinite gcTime starts no timer that would keep Jest running.
