@@ -28,6 +28,15 @@ test('acceptance check 6: a viewer signs in socially and posts a comment at the 
   await expectAccessible(page);
 });
 
+test('signing in to report opens the report form @phone', async ({ page }) => {
+  await page.goto('/app/reports');
+
+  await page.getByRole('button', { name: 'Sign in to report' }).click();
+  await signInThroughPopup(page, 'Google', 'Nur Hidayah');
+
+  await expect(page.getByText('What is the problem?')).toBeVisible();
+});
+
 test('a cancelled sign-in shows an error, and another provider still works @phone', async ({
   page,
 }) => {

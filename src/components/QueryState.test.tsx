@@ -26,6 +26,11 @@ test.each([
     { data: 'Cached', error: new ApiError('', { kind: 'response', status: 404 }) },
     'Not found',
   ],
+  [
+    'not found for a malformed ID',
+    { error: new ApiError('', { kind: 'response', status: 422 }) },
+    'Not found',
+  ],
 ])('shows %s', (_description, query, expectedText) => {
   renderQueryState(query);
 

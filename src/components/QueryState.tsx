@@ -28,6 +28,8 @@ export function QueryState<Data>({
   // A 404 outranks cached data: the record was deleted or unpublished.
   if (hasStatus(query.error, 404)) return <NotFoundState title={notFoundTitle} />;
   if (query.data !== undefined) return children(query.data);
+  // A read fails validation when a link's ID is cut short, which no retry can repair.
+  if (hasStatus(query.error, 422)) return <NotFoundState title={notFoundTitle} />;
   if (query.isPaused) return <OfflineState />;
   if (query.error && !query.isFetching)
     return <ErrorState error={query.error} onRetry={query.refetch} />;

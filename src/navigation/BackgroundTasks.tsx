@@ -2,6 +2,7 @@ import { useProfileSync } from '@/features/account/hooks/useProfileSync';
 import { useSessionExpiryToast } from '@/features/account/hooks/useSessionExpiryToast';
 import { useResumeSignOuts } from '@/features/account/hooks/useSignOut';
 import { usePushNotifications } from '@/features/alerts/hooks/usePushNotifications';
+import { useReopenInterruptedForm } from '@/features/media/hooks/useReopenInterruptedForm';
 import { useSentItemToasts } from '@/features/outbox/hooks/useSentItemToasts';
 import { usePrefetchAssignedProjects } from '@/features/progress/hooks/usePrefetchAssignedProjects';
 import { useVillagesQuery } from '@/features/region/hooks/useVillagesQuery';
@@ -13,6 +14,7 @@ export function BackgroundTasks() {
   useResumeSignOuts();
   usePushNotifications();
   useSentItemToasts();
+  useReopenInterruptedForm();
   // These two fill the cache before someone needs it with no signal.
   usePrefetchAssignedProjects();
   useVillagesQuery();

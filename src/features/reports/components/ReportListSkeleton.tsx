@@ -6,7 +6,7 @@ import { Skeleton } from '@/components/Skeleton';
 export function ReportListSkeleton() {
   return (
     <View className="gap-3 px-4">
-      {Array.from({ length: 4 }, (_, index) => (
+      {Array.from({ length: 3 }, (_, index) => (
         <Card key={index} className="gap-3">
           <View className="flex-row gap-3">
             <Skeleton className="h-16 w-16" />

@@ -4,7 +4,7 @@ import { Platform, ScrollView, Share, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { EmptyState } from '@/components/EmptyState';
+import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 
@@ -26,9 +26,10 @@ export function CredentialsView({
       width="form"
       footer={<Button label={t('common:actions.done')} onPress={() => navigation.goBack()} />}
     >
-      <ScrollView contentContainerClassName="gap-3 px-4 pb-6">
-        <EmptyState
-          illustration="hardHat"
+      <ScrollView tabIndex={0} contentContainerClassName="gap-3 p-4">
+        <Notice
+          color="warning"
+          icon="key"
           title={t('credentials.heading', { name: staff.display_name })}
           message={t('credentials.message')}
         />

@@ -20,7 +20,7 @@ export const id: Translation<typeof en> = {
     emailHint: 'Digunakan untuk masuk dan tidak dapat diubah.',
     role: 'Peran',
     roleHints: {
-      supervisor: 'Mencatat progres, foto, dan kendala pada proyek yang ditugaskan.',
+      supervisor: 'Mencatat progres, foto, dan masalah pada proyek yang ditugaskan.',
       admin: 'Mengelola proyek, aduan, komentar, dan pegawai.',
     },
     create: 'Buat akun',
@@ -40,7 +40,7 @@ export const id: Translation<typeof en> = {
   },
   reactivate: { label: 'Aktifkan kembali', done: 'Akun diaktifkan kembali' },
   credentials: {
-    title: 'Data masuk',
+    title: 'Informasi akun',
     heading: 'Sampaikan kepada {{name}}',
     message: 'Kata sandi hanya ditampilkan sekali dan wajib diganti saat pertama kali masuk.',
     share: 'Bagikan',

@@ -47,8 +47,7 @@ export function ReportEditor({ item, onDiscardDraft }: ReportEditorProps) {
       await editReport(item.id, values, photos);
       navigation.goBack();
     } else {
-      await enqueueReport(values, photos);
-      await draft.clear();
+      await draft.commit((draftKey) => enqueueReport(values, photos, draftKey));
       openTab('Reports');
       void requestPermission();
     }

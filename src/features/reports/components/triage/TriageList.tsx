@@ -63,6 +63,8 @@ export function TriageList({ filterState, selectedId, onOpenReport }: TriageResu
       onEndReached={() => loadNextPage(query)}
       refreshControl={refreshControl}
       maintainVisibleContentPosition={{ disabled: true }}
+      // Lets a keyboard scroll the list while it holds no control.
+      tabIndex={0}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
     />
