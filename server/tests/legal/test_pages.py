@@ -12,7 +12,7 @@ def open_page(viewer, path):
         ("terms", "en", "Terms of use"),
         ("terms", "id", "Syarat Penggunaan"),
         ("privacy", "en", "Privacy notice"),
-        ("privacy", "id", "Pemberitahuan Privasi"),
+        ("privacy", "id", "Kebijakan Privasi"),
         ("contact", "en", "Contact"),
         ("contact", "id", "Kontak"),
         ("delete-account", "en", "Delete your account"),

@@ -11,7 +11,7 @@ from tilik.errors import NotFoundError
 
 PAGE_TITLES = {
     "terms": {"id": "Syarat Penggunaan", "en": "Terms of use"},
-    "privacy": {"id": "Pemberitahuan Privasi", "en": "Privacy notice"},
+    "privacy": {"id": "Kebijakan Privasi", "en": "Privacy notice"},
     "contact": {"id": "Kontak", "en": "Contact"},
     "delete-account": {"id": "Hapus Akun", "en": "Delete your account"},
 }
