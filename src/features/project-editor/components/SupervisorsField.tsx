@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Avatar } from '@/components/Avatar';
 import { Button } from '@/components/Button';
@@ -59,10 +59,7 @@ export function SupervisorsField({ control, savedSupervisors }: SupervisorsField
           variant="text"
           icon="person-add-outline"
           label={t('supervisors.choose')}
-          onPress={() => {
-            Keyboard.dismiss();
-            setIsSheetVisible(true);
-          }}
+          onPress={() => setIsSheetVisible(true)}
           className="mx-3 my-0.5 self-start"
         />
       </Card>

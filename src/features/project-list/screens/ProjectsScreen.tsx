@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 
 import { FloatingButton } from '@/components/FloatingButton';
 import { IconButton } from '@/components/IconButton';
@@ -66,10 +66,7 @@ export function ProjectsScreen() {
           icon="options-outline"
           label={t('filters.title')}
           badgeCount={[filters.category, filters.district, filters.year].filter(Boolean).length}
-          onPress={() => {
-            Keyboard.dismiss();
-            setIsSheetVisible(true);
-          }}
+          onPress={() => setIsSheetVisible(true)}
         />
       </View>
       {hasProjects && (

@@ -109,7 +109,6 @@ export const en = {
     emptyTitle: 'Nothing recorded yet',
     emptyMessage: 'Who published, changed or deleted a project appears here.',
     unknownAuthor: 'Deleted account',
-    loadOlder: 'Show older entries',
     published: 'Published',
     unpublished: 'Unpublished',
     deleted: 'Deleted',

@@ -113,7 +113,6 @@ export const id: Translation<typeof en> = {
     emptyTitle: 'Belum ada catatan',
     emptyMessage: 'Siapa yang menerbitkan, mengubah, atau menghapus proyek akan tampil di sini.',
     unknownAuthor: 'Akun dihapus',
-    loadOlder: 'Lihat catatan sebelumnya',
     published: 'Diterbitkan',
     unpublished: 'Batal Diterbitkan',
     deleted: 'Dihapus',

@@ -48,7 +48,7 @@ test('a deleted project keeps its name and is no link', async () => {
 
 test('older entries load from the cursor', async () => {
   renderEntries([publication], 'second-page');
-  const button = await screen.findByRole('button', { name: 'Show older entries' });
+  const button = await screen.findByRole('button', { name: 'Load more' });
   const requests = stubApi('get', '/audit-log', { items: [deletion], next_cursor: null });
 
   fireEvent.press(button);
@@ -59,7 +59,7 @@ test('older entries load from the cursor', async () => {
 
 test('a failure to load older entries keeps the loaded ones', async () => {
   renderEntries([publication], 'second-page');
-  const button = await screen.findByRole('button', { name: 'Show older entries' });
+  const button = await screen.findByRole('button', { name: 'Load more' });
   stubApiFailure('get', '/audit-log', 'network');
 
   fireEvent.press(button);

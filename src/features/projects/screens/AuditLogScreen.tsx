@@ -1,13 +1,11 @@
 import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
-import { Notice } from '@/components/Notice';
+import { NextPageFooter } from '@/components/NextPageFooter';
 import { QueryState } from '@/components/QueryState';
 import { Screen } from '@/components/Screen';
 import { useRefreshControl } from '@/components/useRefreshControl';
-import { getErrorMessage } from '@/i18n/errorMessages';
 
 import { AuditEntryCard } from '../components/history/AuditEntryCard';
 import { useAuditLogQuery } from '../hooks/useAuditLogQuery';
@@ -16,22 +14,6 @@ export function AuditLogScreen() {
   const { t } = useTranslation('projects');
   const query = useAuditLogQuery();
   const refreshControl = useRefreshControl(query);
-
-  const footer = (
-    <>
-      {query.isFetchNextPageError && (
-        <Notice color="danger" message={getErrorMessage(query.error)} />
-      )}
-      {query.hasNextPage && (
-        <Button
-          variant="text"
-          label={t('audit.loadOlder')}
-          isLoading={query.isFetchingNextPage}
-          onPress={() => query.fetchNextPage()}
-        />
-      )}
-    </>
-  );
 
   return (
     <Screen title={t('audit.title')} width="form">
@@ -51,7 +33,7 @@ export function AuditLogScreen() {
               refreshControl={refreshControl}
               // New entries arrive at the top, and must not land above the visible area.
               maintainVisibleContentPosition={{ disabled: true }}
-              ListFooterComponent={footer}
+              ListFooterComponent={<NextPageFooter query={query} />}
               contentContainerStyle={{ padding: 16 }}
             />
           )
