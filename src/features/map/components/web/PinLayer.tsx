@@ -1,9 +1,10 @@
-import type { Map as MapLibreMap } from 'maplibre-gl';
+import type { GeoJSONSource, Map as MapLibreMap } from 'maplibre-gl';
 import { useEffect, useMemo, useState } from 'react';
 import Supercluster from 'supercluster';
 
 import type { MapPin } from '../../types';
 import { CLUSTER_RADIUS } from '../../utils/clusters';
+import { MARKER_SOURCE_ID } from './baseMapStyle';
 import { DomMarker } from './DomMarker';
 import { ClusterButton, PinButton } from './PinButtons';
 
@@ -64,6 +65,18 @@ export function PinLayer({ map, pins, selectedPinId, onPressPin, onPressCluster 
       }),
     [index, viewport],
   );
+
+  useEffect(() => {
+    const coordinates = markers.map(({ lng, lat }) => [lng, lat]);
+    const reserveMarkerAreas = () =>
+      void map
+        .getSource<GeoJSONSource>(MARKER_SOURCE_ID)
+        ?.setData({ type: 'MultiPoint', coordinates });
+    reserveMarkerAreas();
+    // A change of theme replaces the style, and with it the source.
+    const subscription = map.on('style.load', reserveMarkerAreas);
+    return () => subscription.unsubscribe();
+  }, [map, markers]);
 
   return markers.map(({ key, lat, lng, pin, members }) => (
     <DomMarker key={key} map={map} lat={lat} lng={lng}>
