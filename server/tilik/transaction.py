@@ -48,7 +48,7 @@ class Transaction:
 def open_transaction(services: Services) -> Iterator[Transaction]:
     """Commit when the block ends, and roll back when it raises."""
     with Session(services.engine, expire_on_commit=False) as session:
-        transaction = Transaction(session, services, services.clock.now())
+        transaction = Transaction(session, services, services.clock.now().astimezone(UTC))
         try:
             yield transaction
             session.flush()
