@@ -1,7 +1,7 @@
 import asyncio
+from concurrent.futures import ThreadPoolExecutor
 
-from fastapi.concurrency import run_in_threadpool
-from sqlalchemy import Engine
+from sqlalchemy import Connection, Engine
 
 
 class RevisionReader:
@@ -13,8 +13,10 @@ class RevisionReader:
 
     def __init__(self, engine: Engine) -> None:
         self._engine = engine
+        self._executor = ThreadPoolExecutor(max_workers=1)
         self._query_lock = asyncio.Lock()
         self._next_query: asyncio.Task[int] | None = None
+        self._kept_connection: Connection | None = None
 
     async def read_revision(self) -> int:
         if self._next_query is None:
@@ -24,9 +26,19 @@ class RevisionReader:
     async def _run_next_query(self) -> int:
         async with self._query_lock:
             self._next_query = None
-            return await run_in_threadpool(self._query_revision)
+            return await asyncio.wrap_future(self._executor.submit(self._query_revision))
 
     def _query_revision(self) -> int:
-        with self._engine.connect() as connection:
+        connection = self._kept_connection or self._engine.connect()
+        self._kept_connection = None
+        try:
             result = connection.exec_driver_sql("SELECT revision FROM catalog_revision")
-            return int(result.scalar_one())
+            revision = int(result.scalar_one())
+            # A trip through the pool costs two more round trips: a rollback and a ping.
+            # Under READ COMMITTED the kept connection's next query sees the latest commit.
+            if self._next_query is not None:
+                self._kept_connection = connection
+            return revision
+        finally:
+            if self._kept_connection is None:
+                connection.close()
