@@ -69,6 +69,8 @@ def run_production_server(settings: Settings, worker_count: int) -> Iterator[Ser
         "SECRET_KEY": settings.secret_key.get_secret_value(),
         "MEDIA_DIRECTORY": str(settings.media_directory),
         "WEB_DIRECTORY": str(settings.web_directory),
+        # As in the documented systemd unit. `tilik serve` can only set it for child processes.
+        "MALLOC_ARENA_MAX": "2",
     }
     arguments = ["-c", "from tilik.cli import cli; cli()", "serve", f"--workers={worker_count}"]
     with run_python_server(arguments, environment) as server:
